@@ -13,7 +13,7 @@ export const minimumPopulations: Record<string, number> = {
 export const includedCities = new Set([
   "IN/Abu","IN/Daman","IN/Dharamsala","IN/Gangtok","IN/Itanagar","IN/Kargil","IN/Kavaratti","IN/Leh","IN/Manali/11","IN/Mussoorie","IN/Nainital","IN/Navi Mumbai","IN/Pushkar","IN/Teni",
   "PK/Bannu","PK/Chitral","PK/Daska Kalan","PK/Gilgit","PK/Khanewal","PK/Loralai","PK/Murree","PK/Skardu","PK/Thatta","PK/Umarkot",
-  "GB/Slough","GB/Blackburn","US/Jersey City","US/Edison/NJ","US/Fremont/CA","US/Miami/FL",
+  "GB/Slough","GB/Blackburn/ENG","US/Jersey City","US/Edison/NJ","US/Fremont/CA","US/Miami/FL",
 ]);
 
 /** Neighbourhoods, districts and duplicates that GeoNames lists as cities. */

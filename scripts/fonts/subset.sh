@@ -10,7 +10,6 @@ latin=U+20-7E,U+A0-FF,U+2009-2015,U+2018-201E,U+2022,U+2026,U+202F,U+20A8,U+20AC
 latin_extended=$latin,U+100-17F,U+218-21B,U+2BB-2BC,U+300-328,U+1E00-1E9E,U+2000-206F,U+20A0-20BF
 latin_extended=$latin_extended,U+2116,U+2122,U+2190-2195,U+2248,U+2264-2265,U+2605,U+2713
 devanagari=$latin,U+900-97F,U+200B-200F,U+25CC,U+A8E0-A8FF
-arabic=$latin,U+600-6FF,U+750-77F,U+200B-200F,U+25CC,U+FD3E-FD3F,U+FDF2-FDFD
 
 # Arguments: source file, output file name, Unicode ranges, further pyftsubset options.
 subset_font() {
@@ -27,13 +26,13 @@ for style in 400Regular 600SemiBold 700Bold; do
   sans=noto-sans-devanagari/$style/NotoSansDevanagari_$style.ttf
   nastaliq=noto-nastaliq-urdu/$style/NotoNastaliqUrdu_$style.ttf
   subset_font "$sans" "devanagari-$weight.ttf" "$devanagari" --layout-features='*'
-  subset_font "$nastaliq" "nastaliq-$weight.ttf" "$arabic" --layout-features='*'
+  # Nastaliq is copied whole: a subset with all shaping features is larger than its source.
+  cp "$source_directory/$nastaliq" "$output_directory/nastaliq-$weight.ttf"
   subset_font "$inter" "inter-$weight.woff2" "$latin" --layout-features+=tnum --flavor=woff2
   subset_font "$sans" "devanagari-$weight.woff2" "$devanagari" --layout-features='*' --flavor=woff2
-  if [[ $weight == 400 ]]; then
-    subset_font "$nastaliq" nastaliq-400.woff2 "$arabic" --layout-features='*' --flavor=woff2
-  fi
 done
+
+python3 -m fontTools.ttLib.woff2 compress "$output_directory/nastaliq-400.ttf"
 
 cp "$source_directory/inter/LICENSE_FONT" "$output_directory/OFL-inter.txt"
 cp "$source_directory/noto-sans-devanagari/LICENSE_FONT" "$output_directory/OFL-devanagari.txt"
