@@ -1,15 +1,15 @@
 /** Letters that Arabic, Urdu and Hindi keyboards or spellings use interchangeably. */
 const LETTER_VARIANTS: Record<string, string> = {
-  "ي": "ی",
-  "ى": "ی",
-  "ے": "ی",
-  "ك": "ک",
-  "ه": "ہ",
-  "ھ": "ہ",
-  "ة": "ہ",
-  "ۃ": "ہ",
-  "ە": "ہ",
-  "ں": "ن",
+  ي: "ی",
+  ى: "ی",
+  ے: "ی",
+  ك: "ک",
+  ه: "ہ",
+  ھ: "ہ",
+  ة: "ہ",
+  ۃ: "ہ",
+  ە: "ہ",
+  ں: "ن",
   "\u0901": "\u0902", // Chandrabindu, often typed as anusvara.
 };
 const LETTER_VARIANT_PATTERN = new RegExp(Object.keys(LETTER_VARIANTS).join("|"), "g");

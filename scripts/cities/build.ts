@@ -22,12 +22,19 @@ const OUTPUT_PATH = "constants/cities.json";
 const EXCLUDED_FEATURE_CODES = new Set(["PPLX", "PPLL", "PPLQ"]);
 
 function readRows(path: string): string[][] {
-  return readFileSync(path, "utf8").trimEnd().split("\n").map((line) => line.split("\t"));
+  return readFileSync(path, "utf8")
+    .trimEnd()
+    .split("\n")
+    .map((line) => line.split("\t"));
 }
 
 /** Indexes the rows after the header by their first column. */
 function readTable(path: string): Map<string, string[]> {
-  return new Map(readRows(path).slice(1).map(([key = "", ...values]) => [key, values]));
+  return new Map(
+    readRows(path)
+      .slice(1)
+      .map(([key = "", ...values]) => [key, values]),
+  );
 }
 
 function parseRecord(columns: string[]): SourceRecord {

@@ -32,7 +32,7 @@ for style in 400Regular 600SemiBold 700Bold; do
   subset_font "$sans" "devanagari-$weight.woff2" "$devanagari" --layout-features='*' --flavor=woff2
 done
 
-python3 -m fontTools.ttLib.woff2 compress "$output_directory/nastaliq-400.ttf"
+python3 -m fontTools.ttLib.woff2 compress "$output_directory/nastaliq-400.ttf" -o "$output_directory/nastaliq-400.woff2"
 
 cp "$source_directory/inter/LICENSE_FONT" "$output_directory/OFL-inter.txt"
 cp "$source_directory/noto-sans-devanagari/LICENSE_FONT" "$output_directory/OFL-devanagari.txt"
