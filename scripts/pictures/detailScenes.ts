@@ -31,8 +31,11 @@ export function drawMarigoldGarlands(): string[] {
   return [
     drawBackground(createVerticalGradient("#7A0F45", "#D12A6B")),
     transformParts(450, 210, 1.9, fillPath(ARCH_PATH, createVerticalGradient("#F76B8A", "#FFD9A8"))),
-    repeatPart(11, (index) =>
-      drawGarland(30 + index * 84, 0, 4 + Math.round(Math.abs(index - 5) ** 1.6), 27),
+    blurParts(
+      1.5,
+      repeatPart(11, (index) =>
+        drawGarland(30 + index * 84, 0, 4 + Math.round(Math.abs(index - 5) ** 1.6), 27),
+      ),
     ),
     transformParts(425, 880, 1.45, drawCouple("#12664A", "#FFF6E2", "#A8683F", GOLD)),
   ];
@@ -42,7 +45,7 @@ export function drawMehndiMandala(): string[] {
   const mandala = drawMandala("#5E1F0F", "#F2C48D", "#B5481C");
   return [
     drawBackground(createRadialGradient("#F7D4A3", "#F2C48D", "#D99558")),
-    transformParts(450, 450, 1, mandala, repeatRadially(4, transformParts(450, 450, 0.48, mandala))),
+    transformParts(450, 450, 1.4, blurParts(0.5, mandala)),
   ];
 }
 
@@ -87,7 +90,7 @@ export function drawRingsOnPetals(): string[] {
   const gold = createVerticalGradient("#FFF0B0", "#D99A26", "#FFE08A", "#A86A12");
   return [
     drawBackground(createRadialGradient("#FFE9E0", "#F7BDB8", "#E0808E")),
-    transformParts(-300, -300, 1.7, drawRosePetals(150, 0, 900)),
+    blurParts(2, transformParts(-300, -300, 1.7, drawRosePetals(420, 0, 900))),
     blurParts(18, drawCircle(462, 474, 300, "#5E0F24aa")),
     drawCircle(450, 450, 300, gold),
     drawCircle(450, 450, 270, createRadialGradient("#FFFBF2", "#FFF3E4", "#F0D2B4")),

@@ -1,5 +1,5 @@
 import { drawProductScene } from "./gear";
-import { ARCH_PATH, createPetalPath, GOLD } from "./motifs";
+import { createPetalPath, GOLD } from "./motifs";
 import {
   blurParts,
   computeNoise,
@@ -99,12 +99,16 @@ function drawLogo(background: string, ...parts: string[]): string[] {
   return [drawBackground(background), transformParts(450, 450, 1, ...parts)];
 }
 
-export function drawArchLogo(): string[] {
+export function drawQuatrefoilLogo(): string[] {
+  const drawLobe = (radius: number, fill: string): string =>
+    repeatRadially(4, drawCircle(0, 130, radius, fill));
   return drawLogo(
     "#5E1428",
-    transformParts(0, -270, 1.2, strokePath(ARCH_PATH, GOLD, 14)),
-    drawRing(0, 30, 62, "#FFF3D6", 18),
-    drawCircle(0, 30, 22, GOLD),
+    drawLobe(150, GOLD),
+    drawLobe(126, "#5E1428"),
+    repeatRadially(4, drawCircle(0, 190, 18, GOLD)),
+    drawRing(0, 0, 100, "#FFF3D6", 26),
+    drawCircle(0, 0, 46, GOLD),
   );
 }
 

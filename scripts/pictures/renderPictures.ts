@@ -30,7 +30,7 @@ const pictures: Record<string, () => string[]> = {
   "digital-presets": graphics.drawPresets,
   "digital-lut": graphics.drawLut,
   "digital-album": graphics.drawAlbum,
-  "logo-01": graphics.drawArchLogo,
+  "logo-01": graphics.drawQuatrefoilLogo,
   "logo-02": graphics.drawSunLogo,
   "logo-03": graphics.drawLotusLogo,
   "logo-04": graphics.drawViewfinderLogo,

@@ -8,7 +8,7 @@ const MAX_JPEG_BYTES = 60_000;
 
 /** Returns the highest-quality JPEG that fits in `MAX_JPEG_BYTES`. */
 async function captureJpeg(page: Page, outputPath: string): Promise<Buffer> {
-  for (let quality = 85; quality >= 25; quality -= 10) {
+  for (let quality = 85; quality >= 25; quality -= 4) {
     const image = await page.screenshot({ type: "jpeg", quality });
     if (image.length <= MAX_JPEG_BYTES) return image;
   }
