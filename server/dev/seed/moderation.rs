@@ -1,0 +1,3 @@
+use super::Demo;
+
+pub async fn seed(_demo: &Demo) {}

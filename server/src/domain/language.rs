@@ -1,0 +1,42 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub enum Language {
+    #[default]
+    En,
+    Ur,
+    Hi,
+}
+
+impl Language {
+    pub const ALL: [Self; 3] = [Self::En, Self::Ur, Self::Hi];
+
+    pub fn from_code(code: &str) -> Option<Self> {
+        Self::ALL.into_iter().find(|language| language.as_str() == code)
+    }
+
+    pub const fn as_str(self) -> &'static str {
+        match self {
+            Self::En => "en",
+            Self::Ur => "ur",
+            Self::Hi => "hi",
+        }
+    }
+
+    /// Returns the text of `key` in server/locales.
+    pub fn translate(self, key: &str) -> String {
+        rust_i18n::t!(key, locale = self.as_str()).into_owned()
+    }
+
+    /// Returns the text of `key` with each `%{name}` replaced by its value in `arguments`.
+    pub fn translate_with(self, key: &str, arguments: &[(&str, &str)]) -> String {
+        let (names, values): (Vec<&str>, Vec<String>) = arguments
+            .iter()
+            .map(|&(name, value)| (name, value.to_owned()))
+            .unzip();
+        rust_i18n::replace_patterns(&self.translate(key), &names, &values)
+    }
+}
