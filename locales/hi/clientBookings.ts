@@ -1,0 +1,3 @@
+import type { clientBookings as english } from "@/locales/en/clientBookings";
+
+export const clientBookings: typeof english = { errors: {} };

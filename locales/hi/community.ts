@@ -1,0 +1,3 @@
+import type { community as english } from "@/locales/en/community";
+
+export const community: typeof english = { errors: {} };

@@ -1,0 +1,3 @@
+import type { deliverables as english } from "@/locales/en/deliverables";
+
+export const deliverables: typeof english = { errors: {} };

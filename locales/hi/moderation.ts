@@ -1,0 +1,3 @@
+import type { moderation as english } from "@/locales/en/moderation";
+
+export const moderation: typeof english = { errors: {} };
