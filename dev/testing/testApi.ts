@@ -27,7 +27,7 @@ interface Route {
   gate?: Promise<void>;
 }
 
-const ERROR_CODES_BY_STATUS: Record<number, string> = { 404: "not_found", 422: "validation" };
+const ERROR_CODES_BY_STATUS: Record<number, string> = { 404: "not_found", 422: "invalid_input" };
 
 function createJsonResponse(status: number, body: unknown): Response {
   return new Response(JSON.stringify(body), { status, headers: { "Content-Type": "application/json" } });
