@@ -12,9 +12,11 @@ pub mod http;
 pub mod limits;
 pub mod openapi;
 pub mod rate_limit;
+pub mod realtime;
 pub mod router;
 pub mod server;
 pub mod state;
 pub mod text;
+pub mod write_transaction;
 
 rust_i18n::i18n!("locales", fallback = "en");

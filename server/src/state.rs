@@ -3,7 +3,10 @@ use std::{ops::Deref, sync::Arc};
 use chrono::{DateTime, Utc};
 use sqlx::PgPool;
 
-use crate::{adapters::Adapters, config::Settings, error::BoxError, features::auth::token::TokenKeys};
+use crate::{
+    adapters::Adapters, config::Settings, error::BoxError, features::auth::token::TokenKeys,
+    realtime::Realtime,
+};
 
 /// Everything that handlers and scheduled tasks share. Cloning copies one pointer.
 #[derive(Clone)]
@@ -14,12 +17,14 @@ pub struct SharedState {
     pub settings: Settings,
     pub adapters: Adapters,
     pub token_keys: TokenKeys,
+    pub realtime: Realtime,
 }
 
 impl AppState {
     pub fn new(pool: PgPool, settings: Settings, adapters: Adapters) -> Result<Self, BoxError> {
         Ok(Self(Arc::new(SharedState {
             token_keys: TokenKeys::new(&settings.secret_key)?,
+            realtime: Realtime::start(pool.clone()),
             pool,
             settings,
             adapters,

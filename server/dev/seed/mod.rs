@@ -43,7 +43,6 @@ pub async fn seed_all_features(demo: &Demo) {
     let steps = [
         ("profiles", profiles::seed(demo).boxed_local()),
         ("notifications", notifications::seed(demo).boxed_local()),
-        ("sync", sync::seed(demo).boxed_local()),
         ("khata", khata::seed(demo).boxed_local()),
         ("bookings", bookings::seed(demo).boxed_local()),
         ("jobs", jobs::seed(demo).boxed_local()),
@@ -70,6 +69,7 @@ pub async fn seed_all_features(demo: &Demo) {
         ("exports", exports::seed(demo).boxed_local()),
         ("backups", backups::seed(demo).boxed_local()),
         ("deletion", deletion::seed(demo).boxed_local()),
+        ("sync", sync::seed(demo).boxed_local()),
     ];
     for (feature, step) in steps {
         if AssertUnwindSafe(step).catch_unwind().await.is_err() {

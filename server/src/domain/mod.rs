@@ -2,6 +2,7 @@
 
 pub mod cities;
 mod crew_role;
+pub mod date_format;
 mod identifier;
 mod language;
 mod money;

@@ -35,7 +35,7 @@ pub mod verification;
 
 use utoipa_axum::router::OpenApiRouter;
 
-use crate::{background::ScheduledTask, state::AppState};
+use crate::{background::ScheduledTask, realtime, state::AppState};
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -56,7 +56,6 @@ pub fn router() -> OpenApiRouter<AppState> {
         .merge(gear::router())
         .merge(hire_requests::router())
         .merge(jobs::router())
-        .merge(khata::router())
         .merge(legal::router())
         .merge(market::router())
         .merge(media::router())
@@ -65,6 +64,7 @@ pub fn router() -> OpenApiRouter<AppState> {
         .merge(profiles::router())
         .merge(projects::router())
         .merge(quotations::router())
+        .merge(realtime::router())
         .merge(reminders::router())
         .merge(reviews::router())
         .merge(staff::router())
@@ -84,7 +84,6 @@ pub fn list_scheduled_tasks() -> Vec<ScheduledTask> {
         notifications::list_scheduled_tasks(),
         quotations::list_scheduled_tasks(),
         reminders::list_scheduled_tasks(),
-        sync::list_scheduled_tasks(),
         verification::list_scheduled_tasks(),
     ]
     .concat()

@@ -1,7 +1,7 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Clients and their append-only ledger. Devices write them through `/sync`. See docs/khata.md.
 
-use crate::state::AppState;
-
-pub fn router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+mod errors;
+mod queries;
+pub mod service;
+pub mod sync;
+pub mod types;

@@ -1,3 +1,5 @@
+pub mod sync;
+
 use utoipa_axum::router::OpenApiRouter;
 
 use crate::{background::ScheduledTask, state::AppState};

@@ -1,0 +1,2 @@
+pub mod clients;
+pub mod entries;

@@ -1,0 +1,3 @@
+import type { EntityDefinition } from "@/sync/types";
+
+export const callSheet: EntityDefinition = { migrations: [] };
