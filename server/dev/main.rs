@@ -19,7 +19,6 @@ use url::Url;
 
 use crate::{seed::Demo, support::fakes::Fakes};
 
-const SECRET_KEY: &str = "a key for development only, known to everyone";
 /// End-to-end tests request all their codes from one address.
 const CODE_REQUESTS_PER_ADDRESS: i32 = 100_000;
 
@@ -37,6 +36,8 @@ struct Arguments {
     public_url: Option<Url>,
     #[arg(long, env, default_value = concat!(env!("CARGO_MANIFEST_DIR"), "/.data"))]
     media_directory: PathBuf,
+    #[arg(long, env, default_value = "a key for development only, known to everyone")]
+    secret_key: String,
     #[command(subcommand)]
     command: Option<Command>,
 }
@@ -79,7 +80,7 @@ async fn serve(arguments: Arguments) -> Result<(), BoxError> {
     let local_url = format!("http://localhost:{}", arguments.port).parse()?;
     let settings = Settings {
         public_url: arguments.public_url.unwrap_or(local_url),
-        secret_key: SECRET_KEY.to_owned(),
+        secret_key: arguments.secret_key,
         trusted_proxy_count: 0,
         code_requests_per_address: CODE_REQUESTS_PER_ADDRESS,
     };

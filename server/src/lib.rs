@@ -11,6 +11,7 @@ pub mod features;
 pub mod http;
 pub mod limits;
 pub mod openapi;
+pub mod pages;
 pub mod rate_limit;
 pub mod realtime;
 pub mod router;

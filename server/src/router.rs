@@ -13,12 +13,14 @@ use tower_http::{CompressionLevel, compression::CompressionLayer, set_header::Se
 use crate::{
     error::{ApiError, ApiResult},
     features, limits,
+    pages::static_files,
     state::AppState,
 };
 
 pub fn build_router(state: AppState) -> Router {
     Router::from(features::router())
         .route("/health", get(check_health))
+        .route("/static/{file_name}", get(static_files::get_static_file))
         .fallback(async || ApiError::NotFound)
         .layer((
             middleware::from_fn(log_request),

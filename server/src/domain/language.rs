@@ -26,6 +26,15 @@ impl Language {
         }
     }
 
+    /// The language's name in its own script.
+    pub const fn get_native_name(self) -> &'static str {
+        match self {
+            Self::En => "English",
+            Self::Ur => "اردو",
+            Self::Hi => "हिन्दी",
+        }
+    }
+
     /// Returns the text of `key` in server/locales.
     pub fn translate(self, key: &str) -> String {
         rust_i18n::t!(key, locale = self.as_str()).into_owned()

@@ -1,0 +1,12 @@
+{% extends "layout/base.html" %}
+{% block robots %}index{% endblock %}
+{% block title %}{{ title }}{% endblock %}
+{% block content %}
+<h1>{{ title }}</h1>
+{% for section in sections %}
+<section class="card">
+  <h2>{{ section.heading }}</h2>
+  <p>{{ section.text }}</p>
+</section>
+{% endfor %}
+{% endblock %}
