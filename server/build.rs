@@ -1,7 +1,8 @@
 use std::{env, fs, io, path::Path};
 
 /// The directories served under /static, with the extensions taken from each.
-const STATIC_SOURCES: [(&str, &[&str]); 2] = [("static", &["css", "js", "svg"]), ("../assets/fonts", &["woff2"])];
+const STATIC_SOURCES: [(&str, &[&str]); 2] =
+    [("static", &["css", "js", "svg"]), ("../assets/fonts", &["woff2"])];
 
 fn main() -> io::Result<()> {
     // `sqlx::migrate!` and `rust_i18n::i18n!` embed these directories without telling Cargo.
@@ -9,7 +10,10 @@ fn main() -> io::Result<()> {
     println!("cargo::rerun-if-changed=locales");
 
     let output_directory = env::var("OUT_DIR").map_err(io::Error::other)?;
-    fs::write(Path::new(&output_directory).join("static_files.rs"), build_static_file_list()?)
+    fs::write(
+        Path::new(&output_directory).join("static_files.rs"),
+        build_static_file_list()?,
+    )
 }
 
 /// Returns a Rust expression of type `&[(&str, &[u8])]`: each static file's name and contents.
@@ -20,7 +24,10 @@ fn build_static_file_list() -> io::Result<String> {
         for entry in fs::read_dir(directory)? {
             let entry = entry?;
             let path = std::path::absolute(entry.path())?;
-            if extensions.iter().any(|extension| path.extension() == Some(extension.as_ref())) {
+            if extensions
+                .iter()
+                .any(|extension| path.extension() == Some(extension.as_ref()))
+            {
                 entries += &format!("({:?}, include_bytes!({path:?})),", entry.file_name());
             }
         }

@@ -1,20 +1,17 @@
-use std::{collections::HashMap, sync::Arc};
+use std::{io::Cursor, sync::Arc};
 
 use axum_test::TestServer;
+use bytes::Bytes;
 use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
+use image::{ImageFormat, ImageReader};
 use lamha_server::{
     features::{
         auth::sessions,
-        media::{
-            processing::{ProcessedImage, process_image},
-            service::store_image,
-            types::MediaPurpose,
-        },
+        media::{processing::ProcessedImage, service::store_image, types::MediaPurpose},
     },
     router::build_router,
     state::AppState,
 };
-use tokio::sync::Mutex;
 use uuid::Uuid;
 
 use super::users::{DemoUser, LAHORE_STUDIO};
@@ -27,7 +24,6 @@ pub struct Demo {
     /// Sends requests without a token, as a visitor of a link page does.
     pub server: Arc<TestServer>,
     started_at: DateTime<Utc>,
-    pictures_by_name: Mutex<HashMap<String, ProcessedImage>>,
 }
 
 impl Demo {
@@ -38,7 +34,6 @@ impl Demo {
             state,
             fakes,
             server,
-            pictures_by_name: Mutex::default(),
         }
     }
 
@@ -80,14 +75,18 @@ impl Demo {
 
     /// Stores server/dev/pictures/`name`.jpg and returns its media id.
     pub async fn store_picture(&self, owner_id: Uuid, purpose: MediaPurpose, name: &str) -> Uuid {
-        let mut pictures = self.pictures_by_name.lock().await;
-        if !pictures.contains_key(name) {
-            pictures.insert(
-                name.to_owned(),
-                process_image(read_picture(name).into()).await.unwrap(),
-            );
-        }
-        store_image(&self.state, &self.state.pool, owner_id, purpose, &pictures[name])
+        // The pictures are small and have no metadata, and encoding them again would dominate the seed's time.
+        let bytes = Bytes::from(read_picture(name));
+        let reader = ImageReader::with_format(Cursor::new(&bytes), ImageFormat::Jpeg);
+        let (width, height) = reader.into_dimensions().unwrap();
+        let image = ProcessedImage {
+            full: bytes.clone(),
+            content_type: "image/jpeg",
+            thumbnail: bytes,
+            width,
+            height,
+        };
+        store_image(&self.state, &self.state.pool, owner_id, purpose, &image)
             .await
             .unwrap()
     }

@@ -22,7 +22,11 @@ pub struct PageContext {
 impl PageContext {
     /// Uses `language`, such as a document's own, unless the visitor chose one with `?lang=`.
     pub fn prefer_language(self, language: Language) -> Self {
-        if self.is_language_chosen { self } else { Self { language, ..self } }
+        if self.is_language_chosen {
+            self
+        } else {
+            Self { language, ..self }
+        }
     }
 
     pub fn translate(&self, key: &str) -> String {
@@ -35,7 +39,11 @@ impl PageContext {
     }
 
     pub fn get_direction(&self) -> &'static str {
-        if self.language == Language::Ur { "rtl" } else { "ltr" }
+        if self.language == Language::Ur {
+            "rtl"
+        } else {
+            "ltr"
+        }
     }
 
     pub fn get_static_url(&self, file_name: &str) -> String {
@@ -62,12 +70,17 @@ impl<S: Sync> FromRequestParts<S> for PageContext {
 
     async fn from_request_parts(parts: &mut Parts, _state: &S) -> Result<Self, Infallible> {
         let query = parts.uri.query().unwrap_or_default();
-        let (language_parameters, other_parameters): (Vec<_>, Vec<_>) = form_urlencoded::parse(query.as_bytes())
-            .into_owned()
-            .partition(|(name, _)| name == LANGUAGE_PARAMETER);
-        let chosen_language = language_parameters.last().and_then(|(_, code)| Language::from_code(code));
+        let (language_parameters, other_parameters): (Vec<_>, Vec<_>) =
+            form_urlencoded::parse(query.as_bytes())
+                .into_owned()
+                .partition(|(name, _)| name == LANGUAGE_PARAMETER);
+        let chosen_language = language_parameters
+            .last()
+            .and_then(|(_, code)| Language::from_code(code));
         Ok(Self {
-            language: chosen_language.or_else(|| find_browser_language(parts)).unwrap_or_default(),
+            language: chosen_language
+                .or_else(|| find_browser_language(parts))
+                .unwrap_or_default(),
             is_language_chosen: chosen_language.is_some(),
             other_parameters,
         })
@@ -77,5 +90,7 @@ impl<S: Sync> FromRequestParts<S> for PageContext {
 /// Returns the first supported language of Accept-Language, which browsers sort by preference.
 fn find_browser_language(parts: &Parts) -> Option<Language> {
     let accepted = parts.headers.get(header::ACCEPT_LANGUAGE)?.to_str().ok()?;
-    accepted.split(',').find_map(|entry| Language::from_code(entry.trim().split(['-', ';']).next()?))
+    accepted
+        .split(',')
+        .find_map(|entry| Language::from_code(entry.trim().split(['-', ';']).next()?))
 }

@@ -41,7 +41,10 @@ pub fn render_page(template: &impl Template) -> ApiResult<Response> {
 pub async fn render_error_page(page: PageContext, request: Request, next: Next) -> Response {
     let response = next.run(request).await;
     let status = response.status();
-    let is_json = response.headers().get(header::CONTENT_TYPE).is_some_and(|value| value == "application/json");
+    let is_json = response
+        .headers()
+        .get(header::CONTENT_TYPE)
+        .is_some_and(|value| value == "application/json");
     if !is_json || status.is_success() {
         return response;
     }
@@ -53,5 +56,13 @@ pub async fn render_error_page(page: PageContext, request: Request, next: Next) 
     };
     let title = page.translate(&format!("layout.errors.{kind}.title"));
     let explanation = page.translate(&format!("layout.errors.{kind}.explanation"));
-    (status, render_page(&ErrorPage { page, title, explanation })).into_response()
+    (
+        status,
+        render_page(&ErrorPage {
+            page,
+            title,
+            explanation,
+        }),
+    )
+        .into_response()
 }

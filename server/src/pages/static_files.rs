@@ -19,7 +19,13 @@ struct StaticFile {
 
 static FILES_BY_NAME: LazyLock<HashMap<&str, StaticFile>> = LazyLock::new(|| {
     let files = EMBEDDED_FILES.iter().map(|&(name, contents)| {
-        (name, StaticFile { contents, version: hex::encode(&Sha256::digest(contents)[..4]) })
+        (
+            name,
+            StaticFile {
+                contents,
+                version: hex::encode(&Sha256::digest(contents)[..4]),
+            },
+        )
     });
     files.collect()
 });
@@ -38,6 +44,9 @@ pub async fn get_static_file(Path(file_name): Path<String>) -> ApiResult<impl In
         Some("svg") => "image/svg+xml",
         _ => "font/woff2",
     };
-    let headers = [(header::CONTENT_TYPE, content_type), (header::CACHE_CONTROL, "public, max-age=2592000")];
+    let headers = [
+        (header::CONTENT_TYPE, content_type),
+        (header::CACHE_CONTROL, "public, max-age=2592000"),
+    ];
     Ok((headers, file.contents))
 }

@@ -10,8 +10,24 @@ use crate::{
     state::AppState,
 };
 
-const TERMS_SECTIONS: &[&str] = &["service", "account", "payments", "content", "conduct", "documents", "ending"];
-const PRIVACY_SECTIONS: &[&str] = &["collected", "visible", "location", "staff", "processors", "control", "retention"];
+const TERMS_SECTIONS: &[&str] = &[
+    "service",
+    "account",
+    "payments",
+    "content",
+    "conduct",
+    "documents",
+    "ending",
+];
+const PRIVACY_SECTIONS: &[&str] = &[
+    "collected",
+    "visible",
+    "location",
+    "staff",
+    "processors",
+    "control",
+    "retention",
+];
 
 #[derive(Template)]
 #[template(path = "legal/document.html")]
@@ -28,8 +44,14 @@ struct Section {
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
-        .route("/legal/terms", get(async |page| render_document(page, "terms", TERMS_SECTIONS)))
-        .route("/legal/privacy", get(async |page| render_document(page, "privacy", PRIVACY_SECTIONS)))
+        .route(
+            "/legal/terms",
+            get(async |page| render_document(page, "terms", TERMS_SECTIONS)),
+        )
+        .route(
+            "/legal/privacy",
+            get(async |page| render_document(page, "privacy", PRIVACY_SECTIONS)),
+        )
 }
 
 fn render_document(page: PageContext, document_key: &str, section_keys: &[&str]) -> ApiResult<Response> {
@@ -41,5 +63,9 @@ fn render_document(page: PageContext, document_key: &str, section_keys: &[&str])
         })
         .collect();
     let title = page.translate(&format!("legal.{document_key}.title"));
-    render_page(&DocumentPage { page, title, sections })
+    render_page(&DocumentPage {
+        page,
+        title,
+        sections,
+    })
 }
