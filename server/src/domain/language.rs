@@ -49,3 +49,33 @@ impl Language {
         rust_i18n::replace_patterns(&self.translate(key), &names, &values)
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use std::collections::{BTreeMap, BTreeSet};
+
+    use super::*;
+
+    fn list_placeholders_by_key(language: Language) -> BTreeMap<String, BTreeSet<String>> {
+        let messages = crate::_rust_i18n_backend()
+            .messages_for_locale(language.as_str())
+            .unwrap();
+        let entries = messages.into_iter().map(|(key, text)| {
+            let placeholders = text.split("%{").skip(1).filter_map(|rest| rest.split('}').next());
+            (key.into_owned(), placeholders.map(str::to_owned).collect())
+        });
+        entries.collect()
+    }
+
+    #[test]
+    fn locales_have_equal_keys_and_placeholders() {
+        let [english, urdu, hindi] = Language::ALL.map(list_placeholders_by_key);
+        let differing_keys: BTreeSet<&String> = (english.keys().chain(urdu.keys()).chain(hindi.keys()))
+            .filter(|&key| english.get(key) != urdu.get(key) || english.get(key) != hindi.get(key))
+            .collect();
+        assert!(
+            differing_keys.is_empty(),
+            "the locales differ in {differing_keys:?}"
+        );
+    }
+}

@@ -4,7 +4,10 @@ use uuid::Uuid;
 use super::types::{
     Account, Coordinates, PaymentDetails, PreferencesInput, ProfileInput, ProfileRole, ThemePreference,
 };
-use crate::domain::{City, Country, Currency, IdStatus, Language, UserRole, UserSummary};
+use crate::{
+    domain::{City, Country, Currency, IdStatus, Language, UserRole, UserSummary},
+    features::notifications::NotificationCategory,
+};
 
 pub struct LockedProfile {
     pub role: UserRole,
@@ -19,7 +22,8 @@ pub async fn get_account(executor: impl PgExecutor<'_>, user_id: Uuid) -> sqlx::
                   lat, lng, has_device_location, logo_id, role_mask, bio, skills, day_rate,
                   crew_rating_sum::float8 / nullif(crew_rating_count, 0) AS rating_average, crew_rating_count,
                   id_status AS "id_status: IdStatus", has_studio_badge, language AS "language: Language",
-                  theme AS "theme: ThemePreference", muted_notification_kinds,
+                  theme AS "theme: ThemePreference",
+                  muted_notification_kinds AS "muted_notification_kinds: Vec<NotificationCategory>",
                   upi_id, iban, wallet_number, account_title, tax_number
            FROM users WHERE id = $1"#,
         user_id,
@@ -138,7 +142,7 @@ pub(super) async fn update_preferences(
         user_id,
         input.language as _,
         input.theme as _,
-        input.muted_notification_kinds.as_deref(),
+        input.muted_notification_kinds as _,
     )
     .execute(executor)
     .await?;

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use super::rules::{validate_iban, validate_upi_id, validate_wallet_number};
 use crate::{
     domain::{Country, CrewRoles, Currency, IdStatus, Language, UserRole},
+    features::notifications::NotificationCategory,
     limits::{MAX_AMOUNT, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH},
 };
 
@@ -92,7 +93,7 @@ pub struct Account {
     pub has_studio_badge: bool,
     pub language: Language,
     pub theme: ThemePreference,
-    pub muted_notification_kinds: Vec<String>,
+    pub muted_notification_kinds: Vec<NotificationCategory>,
     pub payment_details: PaymentDetails,
 }
 
@@ -129,5 +130,5 @@ pub struct PreferencesInput {
     pub language: Option<Language>,
     pub theme: Option<ThemePreference>,
     #[garde(length(max = MAX_MUTED_KINDS))]
-    pub muted_notification_kinds: Option<Vec<String>>,
+    pub muted_notification_kinds: Option<Vec<NotificationCategory>>,
 }
