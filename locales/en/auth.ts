@@ -1,1 +1,41 @@
-export const auth = { errors: {} };
+export const auth = {
+  tagline: "The right crew for every wedding.",
+  language: "Language",
+  signIn: "Sign in",
+  phone: "Phone number",
+  email: "E-mail address",
+  country: "Country",
+  usePhone: "Use phone number instead",
+  useEmail: "Use e-mail instead",
+  sendCode: "Send code",
+  legalNote: "By continuing you accept our",
+  terms: "Terms",
+  privacy: "Privacy Policy",
+  enterCode: "Enter your code",
+  codeSentTo: "We sent it to {{identifier}}. It works for 10 minutes.",
+  code: "6-digit code",
+  resend: "Send a new code",
+  resendIn: "Send a new code in {{seconds}} s",
+  codeResent: "A new code is on its way.",
+  neverShare: "Never tell anyone this code. Lamha will never ask you for it in a chat or a call.",
+  step: "Step {{number}} of 3",
+  roleQuestion: "How do you work?",
+  cityQuestion: "Where do you work?",
+  roles: {
+    freelancer: {
+      title: "Freelancer",
+      description: "Find wedding jobs, show your free dates and keep track of your fees.",
+    },
+    studio: {
+      title: "Studio",
+      description: "Hire crew, send quotations and run every wedding from one place.",
+    },
+  },
+  errors: {
+    wrong_or_expired_code: "Wrong or expired code.",
+    incomplete_code: "Enter all 6 digits.",
+    sms_unavailable: "Codes by SMS are not available. Use your e-mail address.",
+    code_not_sent: "We couldn’t send the code. Please try again.",
+    account_suspended: "This account is suspended.",
+  },
+};

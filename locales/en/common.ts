@@ -98,6 +98,7 @@ export const common = {
     retryUpload: "Retry upload",
     saveToGallery: "Save to gallery",
     savedToGallery: "Saved to your gallery",
+    viewer: "Photos",
     previous: "Previous photo",
     next: "Next photo",
   },
@@ -163,6 +164,8 @@ export const common = {
     nextYear: "Next year",
     chooseDate: "Choose a date",
     noTime: "Not set",
+    hour: "Hour",
+    minute: "Minute",
   },
   errors: {
     unknown: "Something went wrong. Please try again.",
@@ -183,6 +186,8 @@ export const common = {
     too_small: "Enter {{limit}} or more.",
     too_large: "Enter {{limit}} or less.",
     too_many: "You can add up to {{limit}}.",
+    unsupported_image: "Use a JPEG, PNG or WebP photo.",
+    too_many_pixels: "This photo is over 100 megapixels. Use a smaller one.",
     photos_not_uploaded: "A photo has not been uploaded yet. Wait for it, retry it or remove it.",
   },
 };

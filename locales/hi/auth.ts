@@ -1,3 +1,40 @@
 import type { auth as english } from "@/locales/en/auth";
 
-export const auth: typeof english = { errors: {} };
+export const auth: typeof english = {
+  tagline: "हर शादी के लिए सही टीम।",
+  language: "भाषा",
+  signIn: "साइन इन",
+  phone: "फ़ोन नंबर",
+  email: "ई-मेल",
+  country: "देश",
+  usePhone: "फ़ोन नंबर इस्तेमाल करें",
+  useEmail: "ई-मेल इस्तेमाल करें",
+  sendCode: "कोड भेजें",
+  legalNote: "आगे बढ़कर आप इन्हें स्वीकार करते हैं",
+  terms: "शर्तें",
+  privacy: "प्राइवेसी पॉलिसी",
+  enterCode: "अपना कोड लिखें",
+  codeSentTo: "कोड {{identifier}} पर भेजा गया है। यह 10 मिनट तक चलेगा।",
+  code: "6 अंकों का कोड",
+  resend: "नया कोड भेजें",
+  resendIn: "नया कोड {{seconds}} सेकंड बाद",
+  codeResent: "नया कोड भेज दिया गया है।",
+  neverShare: "यह कोड किसी को न बताएँ। लम्हा कभी चैट या कॉल पर कोड नहीं माँगता।",
+  step: "3 में से चरण {{number}}",
+  roleQuestion: "आप कैसे काम करते हैं?",
+  cityQuestion: "आप कहाँ काम करते हैं?",
+  roles: {
+    freelancer: {
+      title: "फ़्रीलांसर",
+      description: "शादियों का काम ढूँढें, खाली दिन दिखाएँ और अपनी फ़ीस का हिसाब रखें।",
+    },
+    studio: { title: "स्टूडियो", description: "टीम हायर करें, कोटेशन भेजें और हर शादी एक ही जगह से चलाएँ।" },
+  },
+  errors: {
+    wrong_or_expired_code: "कोड गलत है या उसका समय खत्म हो गया है।",
+    incomplete_code: "पूरे 6 अंक लिखें।",
+    sms_unavailable: "एसएमएस पर कोड उपलब्ध नहीं है। अपना ई-मेल इस्तेमाल करें।",
+    code_not_sent: "कोड नहीं भेजा जा सका। फिर कोशिश करें।",
+    account_suspended: "यह अकाउंट सस्पेंड है।",
+  },
+};

@@ -93,6 +93,7 @@ export const common: typeof english = {
     retryUpload: "फिर अपलोड करें",
     saveToGallery: "गैलरी में सेव करें",
     savedToGallery: "गैलरी में सेव हो गई",
+    viewer: "फ़ोटो",
     previous: "पिछली फ़ोटो",
     next: "अगली फ़ोटो",
   },
@@ -156,6 +157,8 @@ export const common: typeof english = {
     nextYear: "अगला साल",
     chooseDate: "तारीख़ चुनें",
     noTime: "तय नहीं",
+    hour: "घंटा",
+    minute: "मिनट",
   },
   errors: {
     unknown: "कुछ गड़बड़ हो गई। फिर कोशिश करें।",
@@ -176,6 +179,8 @@ export const common: typeof english = {
     too_small: "{{limit}} या उससे ज़्यादा लिखें।",
     too_large: "{{limit}} या उससे कम लिखें।",
     too_many: "ज़्यादा से ज़्यादा {{limit}} जोड़ सकते हैं।",
+    unsupported_image: "फ़ोटो JPEG, PNG या WebP होनी चाहिए।",
+    too_many_pixels: "यह फ़ोटो 100 मेगापिक्सल से बड़ी है। छोटी फ़ोटो लगाएँ।",
     photos_not_uploaded: "एक फ़ोटो अभी अपलोड नहीं हुई। इंतज़ार करें, फिर भेजें या उसे हटा दें।",
   },
 };

@@ -100,6 +100,7 @@ export const common: typeof english = {
     retryUpload: "دوبارہ اپ لوڈ کریں",
     saveToGallery: "گیلری میں محفوظ کریں",
     savedToGallery: "گیلری میں محفوظ ہو گئی",
+    viewer: "تصویریں",
     previous: "پچھلی تصویر",
     next: "اگلی تصویر",
   },
@@ -163,6 +164,8 @@ export const common: typeof english = {
     nextYear: "اگلا سال",
     chooseDate: "تاریخ منتخب کریں",
     noTime: "طے نہیں",
+    hour: "گھنٹہ",
+    minute: "منٹ",
   },
   errors: {
     unknown: "کچھ گڑبڑ ہو گئی۔ دوبارہ کوشش کریں۔",
@@ -183,6 +186,8 @@ export const common: typeof english = {
     too_small: "{{limit}} یا اس سے زیادہ لکھیں۔",
     too_large: "{{limit}} یا اس سے کم لکھیں۔",
     too_many: "زیادہ سے زیادہ {{limit}} شامل ہو سکتے ہیں۔",
+    unsupported_image: "تصویر JPEG، PNG یا WebP ہونی چاہیے۔",
+    too_many_pixels: "یہ تصویر 100 میگا پکسل سے بڑی ہے۔ چھوٹی تصویر لگائیں۔",
     photos_not_uploaded: "ایک تصویر ابھی اپ لوڈ نہیں ہوئی۔ انتظار کریں، دوبارہ بھیجیں یا اسے ہٹا دیں۔",
   },
 };

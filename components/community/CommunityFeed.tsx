@@ -1,0 +1,3 @@
+export function CommunityFeed(_props: { cityId: string }): null {
+  return null;
+}

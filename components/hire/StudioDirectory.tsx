@@ -1,0 +1,3 @@
+export function StudioDirectory(_props: { cityId: string; onChangeCity: () => void }): null {
+  return null;
+}

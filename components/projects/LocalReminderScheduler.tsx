@@ -1,0 +1,3 @@
+export function LocalReminderScheduler(): null {
+  return null;
+}

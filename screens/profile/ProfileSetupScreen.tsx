@@ -1,0 +1,3 @@
+export default function ProfileSetupScreen(): null {
+  return null;
+}
