@@ -12,7 +12,7 @@ export function NotificationBell(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const count = api.useQuery("get", "/notifications/unread-count").data?.unreadCount ?? 0;
+  const count = api.useQuery("get", "/notifications/unread-count").data?.count ?? 0;
   return (
     <View>
       <IconButton
