@@ -1,22 +1,4 @@
-use serde::Serialize;
-use sqlx::PgConnection;
-use utoipa::ToSchema;
-use uuid::Uuid;
-
-#[derive(Debug, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct ReminderRecord {
-    pub id: Uuid,
-}
-
-pub async fn load_reminders(
-    _connection: &mut PgConnection,
-    _user_id: Uuid,
-    _ids: &[Uuid],
-) -> sqlx::Result<Vec<ReminderRecord>> {
-    Ok(Vec::new())
-}
-
-pub async fn list_reminder_ids(_connection: &mut PgConnection, _user_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
-    Ok(Vec::new())
-}
+pub use super::{
+    queries::{list_reminder_ids, load_reminders},
+    types::ReminderRecord,
+};
