@@ -23,9 +23,15 @@ function getFontStyle(variant: TextVariant, script: Script): TextStyle {
   if (font.overhang === 0) return style;
 
   // Nastaliq strokes reach past their box. The padding keeps them from being clipped, and the negative
-  // margin returns that space to the layout.
+  // margins return that space to the layout. The letters sit low in their line, so the top gives back more.
   const overhang = size * font.overhang;
-  return { ...style, paddingHorizontal: overhang, marginHorizontal: -overhang, marginVertical: -overhang };
+  return {
+    ...style,
+    paddingHorizontal: overhang,
+    marginHorizontal: -overhang,
+    marginTop: -overhang * 1.5,
+    marginBottom: -overhang * 0.5,
+  };
 }
 
 function renderRuns(text: string, variant: TextVariant, baseScript: Script): ReactNode {

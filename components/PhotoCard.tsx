@@ -18,18 +18,27 @@ interface CoverProps extends Pick<MediaImageProps, "size" | "isPrivate"> {
   name: string;
   /** Replaces the initials. */
   icon?: IconName;
+  /** Replaces the colour that `name` gives. */
+  color?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A photo, or else the brand pattern. */
-export function Cover({ mediaId, name, icon, style, ...image }: CoverProps): ReactElement {
+export function Cover({
+  mediaId,
+  name,
+  icon,
+  color = getAvatarColor(name),
+  style,
+  ...image
+}: CoverProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.cover, { backgroundColor: getAvatarColor(name) }, style]}>
+    <View aria-hidden style={[styles.cover, { backgroundColor: color }, style]}>
       {mediaId ? (
         <MediaImage mediaId={mediaId} {...image} style={StyleSheet.absoluteFill} />
       ) : (
         <>
-          <BrandPattern color={getAvatarColor(name)} />
+          <BrandPattern color={color} />
           {icon ? (
             <Icon name={icon} size={sizes.tile} color="cream" />
           ) : (

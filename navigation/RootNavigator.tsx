@@ -1,10 +1,4 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  type InitialState,
-  type LinkingOptions,
-  NavigationContainer,
-} from "@react-navigation/native";
+import { DarkTheme, DefaultTheme, type LinkingOptions, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
@@ -54,7 +48,7 @@ function getLinkingOptions(): LinkingOptions<RootStackParamList> {
   };
 }
 
-export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const direction = languageDirections[useLanguage()];
   const account = useAuth((state) => state.session?.user);
@@ -63,7 +57,6 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   return (
     <NavigationContainer
       ref={navigationRef}
-      initialState={initialState}
       direction={direction}
       linking={getLinkingOptions()}
       documentTitle={{ formatter: () => "Lamha" }}

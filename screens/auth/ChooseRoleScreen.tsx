@@ -9,7 +9,7 @@ import { Body } from "@/components/layout/Body";
 import { Screen } from "@/components/layout/Screen";
 import { Inline, Stack } from "@/components/layout/Stack";
 import { Cover } from "@/components/PhotoCard";
-import { sizes, spacing } from "@/constants/theme";
+import { brandColors, sizes, spacing } from "@/constants/theme";
 import { useSignOut } from "@/hooks/useSignOut";
 import type { ScreenProps } from "@/navigation/types";
 
@@ -29,7 +29,7 @@ export default function ChooseRoleScreen({ navigation }: ScreenProps<"ChooseRole
         </AppText>
         {ROLES.map(({ role, icon }) => (
           <Card key={role} onPress={() => navigation.navigate("ChooseCity", { role })} style={styles.card}>
-            <Cover name={role} icon={icon} style={styles.cover} />
+            <Cover name={role} icon={icon} color={brandColors.emerald} style={styles.cover} />
             <Inline style={styles.text}>
               <Stack gap="xs" isFlexible>
                 <AppText variant="cardTitle">{t(`auth.roles.${role}.title`)}</AppText>

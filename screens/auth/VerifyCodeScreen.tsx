@@ -50,13 +50,13 @@ export default function VerifyCodeScreen({ route }: ScreenProps<"VerifyCode">): 
         </AppText>
       </Stack>
       <CodeField {...form.bindField("code")} onComplete={form.submit} />
-      <Button
-        variant="link"
-        label={secondsLeft > 0 ? t("auth.resendIn", { seconds: secondsLeft }) : t("auth.resend")}
-        isDisabled={secondsLeft > 0}
-        isBusy={resend.isRunning}
-        onPress={resend.run}
-      />
+      {secondsLeft > 0 ? (
+        <AppText color="secondary" align="center">
+          {t("auth.resendIn", { seconds: secondsLeft })}
+        </AppText>
+      ) : (
+        <Button variant="link" label={t("auth.resend")} isBusy={resend.isRunning} onPress={resend.run} />
+      )}
       <Notice tone="warning" icon="shield-half" message={t("auth.neverShare")} />
     </FormScreen>
   );
