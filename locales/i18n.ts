@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- a language is evaluated on its first use */
 import "intl-pluralrules";
 
 import { createInstance } from "i18next";
@@ -15,6 +14,7 @@ declare module "i18next" {
   }
 }
 
+// With `require`, a language is evaluated on its first use.
 const translationLoaders: Record<Language, () => Translation> = {
   en: () => require("@/locales/en").translation,
   ur: () => require("@/locales/ur").translation,
