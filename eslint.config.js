@@ -59,8 +59,8 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
-    // Navigators load screens, and i18next loads languages, with require() on first use.
-    files: ["navigation/**", "locales/**"],
+    // Navigators load each screen with require() on first use.
+    files: ["navigation/**"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   restrictImports(["index.ts", "App.tsx"], []),

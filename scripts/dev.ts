@@ -1,5 +1,5 @@
 // Starts the dev server, then Expo with this script's arguments, and stops both when either exits.
-import { spawn } from "node:child_process";
+import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
 import os from "node:os";
 import { ensureDatabase } from "./lib/database";
@@ -28,7 +28,7 @@ runScript(async () => {
     env: { HOST: "0.0.0.0", ...process.env, DATABASE_URL: databaseUrl, PORT: port, PUBLIC_URL: publicUrl },
     stdio: ["ignore", "inherit", "inherit"],
   });
-  const children = [server];
+  const children: ChildProcess[] = [server];
   const stopChildren = (): void => children.forEach((child) => child.kill());
   process.on("SIGINT", stopChildren).on("SIGTERM", stopChildren);
 

@@ -1,18 +1,5 @@
-import fs from "node:fs";
-import path from "node:path";
 import type { PlaywrightTestConfig } from "@playwright/test";
-
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = CHROMIUM_NAMES.flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  );
-  const executable = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => fs.existsSync(candidate));
-  if (!executable) throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
-  return executable;
-}
+import { findChromium } from "@/scripts/lib/chromium";
 
 /** What the end-to-end tests and the screenshots share. The timeouts allow for two busy cores. */
 export const browserConfig: PlaywrightTestConfig = {

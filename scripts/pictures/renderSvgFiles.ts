@@ -1,4 +1,5 @@
 import { chromium, type Page } from "@playwright/test";
+import { findChromium } from "../lib/chromium";
 import { writeFileSync } from "node:fs";
 
 /** A square image. The extension of `outputPath` selects PNG or JPEG. */
@@ -16,7 +17,7 @@ async function captureJpeg(page: Page, outputPath: string): Promise<Buffer> {
 }
 
 export async function renderSvgFiles(tasks: RenderTask[]): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { markup, outputPath, size } of tasks) {
