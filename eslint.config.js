@@ -59,8 +59,8 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
-    // Navigators load each screen with require() on first use.
-    files: ["navigation/**"],
+    // require() loads each screen on first use, and is how Metro names a font file.
+    files: ["navigation/**", "constants/fonts.ts"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   restrictImports(["index.ts", "App.tsx"], []),

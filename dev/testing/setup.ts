@@ -12,6 +12,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// Testing Library would count an icon's hidden glyph as part of its button's accessible name.
+jest.mock("@react-native-vector-icons/ionicons", () => ({
+  Ionicons: jest.requireActual("react-native").Text,
+}));
 jest.mock("zustand", () => jest.requireActual("./resettableZustand").zustand);
 
 setUpTests();
