@@ -3,5 +3,6 @@
 
 pub mod accounts;
 pub mod client;
+pub mod device;
 pub mod fakes;
 pub mod pictures;

@@ -28,6 +28,7 @@ mod notifications;
 mod profiles;
 mod projects;
 mod quotations;
+mod realtime;
 mod reminders;
 mod reviews;
 mod staff;

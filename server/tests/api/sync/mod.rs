@@ -1,1 +1,4 @@
+mod pull;
+mod push;
 
+pub use crate::harness::support::device;
