@@ -59,8 +59,8 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: "readonly" } },
   },
   {
-    // require() loads each screen on first use, and is how Metro names a font file.
-    files: ["navigation/**", "constants/fonts.ts"],
+    // require() loads each screen and language on first use, and is how Metro names a font file.
+    files: ["navigation/**", "locales/i18n.ts", "constants/fonts.ts"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   restrictImports(["index.ts", "App.tsx"], []),

@@ -6,10 +6,11 @@ export type RouteName = keyof RouteParams;
 
 /** Returns the state that shows the route `name` directly above the root stack's first screen, or in its tabs. */
 export function buildRouteState(
-  rootState: NavigationState,
+  rootState: NavigationState | undefined,
   name: string,
   params?: object,
 ): PartialState<NavigationState> {
+  if (!rootState) throw new Error("rootState is undefined: the navigator is not mounted.");
   const [firstRoute] = rootState.routes;
   if (!firstRoute || firstRoute.name === name) return { routes: [{ name, params }] };
   const baseRoute = { key: firstRoute.key, name: firstRoute.name };

@@ -30,7 +30,9 @@ export async function openRoute<Name extends RouteName>(
 
 /** Returns the names of the screens that the current account can open. */
 export async function listRouteNames(page: Page): Promise<string[]> {
-  const { routeNames, routes } = await page.evaluate(() => lamha.navigationRef.getRootState());
+  const rootState = await page.evaluate(() => lamha.navigationRef.getRootState());
+  if (!rootState) throw new Error("The navigator is not mounted.");
+  const { routeNames, routes } = rootState;
   const navigatorNames = routes.filter((route) => route.state).map((route) => route.name);
   const nestedNames = routes.flatMap((route) => route.state?.routeNames ?? []);
   return [...routeNames.filter((name) => !navigatorNames.includes(name)), ...nestedNames];
