@@ -1,3 +1,54 @@
 import type { settings as english } from "@/locales/en/settings";
 
-export const settings: typeof english = { errors: {} };
+export const settings: typeof english = {
+  title: "सेटिंग्स",
+  sections: { account: "अकाउंट", about: "मदद और जानकारी" },
+  language: "भाषा",
+  theme: "थीम",
+  themes: { system: "फ़ोन के अनुसार", light: "लाइट", dark: "डार्क" },
+  blockedUsers: "ब्लॉक किए गए लोग",
+  help: "मदद और सपोर्ट",
+  deleteAccount: "अकाउंट हटाएँ",
+  contact: {
+    notAdded: "जोड़ा नहीं गया",
+    phone: "नया फ़ोन नंबर",
+    email: "नया ई-मेल पता",
+    add: "साइन इन का दूसरा तरीक़ा जोड़ें। पुष्टि के लिए हम एक कोड भेजेंगे।",
+    replace: "साइन इन के लिए यह {{identifier}} की जगह लेगा। पुष्टि के लिए हम एक कोड भेजेंगे।",
+  },
+  signOutOthers: {
+    title: "दूसरे फ़ोन से साइन आउट",
+    question: "बाक़ी सब जगह से साइन आउट करें?",
+    message: "इस फ़ोन पर आप साइन इन रहेंगे। बाक़ी फ़ोन पर नया कोड लगेगा।",
+    confirm: "साइन आउट कर दें",
+    done: "बाक़ी फ़ोन से साइन आउट हो गया",
+  },
+  signOut: {
+    title: "साइन आउट",
+    question: "लम्हा से साइन आउट करें?",
+    message: "आपके रिकॉर्ड अकाउंट में सुरक्षित रहेंगे और इस फ़ोन से हट जाएँगे।",
+    unsynced_one: "इस फ़ोन का {{count}} बदलाव सिंक नहीं हुआ है। साइन आउट करने पर वह हमेशा के लिए मिट जाएगा।",
+    unsynced_other: "इस फ़ोन के {{count}} बदलाव सिंक नहीं हुए हैं। साइन आउट करने पर वे हमेशा के लिए मिट जाएँगे।",
+    confirmAnyway: "फिर भी साइन आउट करें",
+  },
+  notifications: {
+    allow: "सूचनाओं की अनुमति दें",
+    permissionReason: "इवेंट, पेमेंट और डिलीवरी के रिमाइंडर के लिए अनुमति दें।",
+    footnote: "बंद की गई सूचनाएँ घंटी में दिखती रहेंगी, बस फ़ोन पर अलर्ट नहीं आएगा।",
+    jobs: { title: "काम", description: "आवेदन और उनके जवाब" },
+    hire: { title: "हायर अनुरोध", description: "नए अनुरोध और जवाब" },
+    messages: { title: "मैसेज", description: "चैट के नए मैसेज" },
+    bookings: { title: "बुकिंग", description: "बदलाव और रद्द होना" },
+    reminders: { title: "रिमाइंडर", description: "इवेंट, पेमेंट और डिलीवरी" },
+    business: { title: "कारोबार", description: "कोटेशन और एग्रीमेंट" },
+    community: { title: "मार्केट और कम्युनिटी", description: "आपकी लिस्टिंग और पोस्ट" },
+  },
+  credits: {
+    title: "आभार",
+    version: "वर्ज़न {{version}}",
+    cities: "शहरों का डेटा, छाँटा और सुधारा हुआ",
+    fonts: "फ़ॉन्ट",
+    icons: "आइकन",
+  },
+  errors: { identifier_in_use: "यह लम्हा के किसी और अकाउंट में लगा है। कोई दूसरा आज़माएँ।" },
+};

@@ -1,3 +1,55 @@
 import type { settings as english } from "@/locales/en/settings";
 
-export const settings: typeof english = { errors: {} };
+export const settings: typeof english = {
+  title: "سیٹنگز",
+  sections: { account: "اکاؤنٹ", about: "مدد اور معلومات" },
+  language: "زبان",
+  theme: "تھیم",
+  themes: { system: "فون کے مطابق", light: "لائٹ", dark: "ڈارک" },
+  blockedUsers: "بلاک کیے ہوئے لوگ",
+  help: "مدد اور سپورٹ",
+  deleteAccount: "اکاؤنٹ ختم کریں",
+  contact: {
+    notAdded: "شامل نہیں",
+    phone: "نیا فون نمبر",
+    email: "نیا ای میل ایڈریس",
+    add: "سائن اِن کا دوسرا طریقہ شامل کریں۔ تصدیق کے لیے ہم ایک کوڈ بھیجیں گے۔",
+    replace: "سائن اِن کے لیے یہ {{identifier}} کی جگہ لے گا۔ تصدیق کے لیے ہم ایک کوڈ بھیجیں گے۔",
+  },
+  signOutOthers: {
+    title: "دوسرے فونز سے سائن آؤٹ",
+    question: "باقی سب جگہ سے سائن آؤٹ کریں؟",
+    message: "اس فون پر آپ سائن اِن رہیں گے۔ باقی فونز پر نیا کوڈ لگے گا۔",
+    confirm: "سائن آؤٹ کر دیں",
+    done: "باقی فونز سے سائن آؤٹ ہو گیا",
+  },
+  signOut: {
+    title: "سائن آؤٹ",
+    question: "لمحہ سے سائن آؤٹ کریں؟",
+    message: "آپ کا ریکارڈ اکاؤنٹ میں محفوظ رہے گا اور اس فون سے ہٹ جائے گا۔",
+    unsynced_one: "اس فون کی {{count}} تبدیلی سنک نہیں ہوئی۔ سائن آؤٹ کرنے پر وہ ہمیشہ کے لیے مٹ جائے گی۔",
+    unsynced_other:
+      "اس فون کی {{count}} تبدیلیاں سنک نہیں ہوئیں۔ سائن آؤٹ کرنے پر وہ ہمیشہ کے لیے مٹ جائیں گی۔",
+    confirmAnyway: "پھر بھی سائن آؤٹ کریں",
+  },
+  notifications: {
+    allow: "اطلاعات کی اجازت دیں",
+    permissionReason: "تقریب، ادائیگی اور ڈیلیوری کی یاد دہانی کے لیے اجازت دیں۔",
+    footnote: "بند کی ہوئی اطلاعات گھنٹی میں نظر آتی رہیں گی، بس فون پر الرٹ نہیں آئے گا۔",
+    jobs: { title: "کام", description: "درخواستیں اور ان کے جواب" },
+    hire: { title: "ہائر کی درخواستیں", description: "نئی درخواستیں اور جواب" },
+    messages: { title: "پیغامات", description: "چیٹ کے نئے پیغام" },
+    bookings: { title: "بکنگز", description: "تبدیلی اور منسوخی" },
+    reminders: { title: "یاد دہانیاں", description: "تقریب، ادائیگی اور ڈیلیوری" },
+    business: { title: "کاروبار", description: "کوٹیشن اور معاہدے" },
+    community: { title: "مارکیٹ اور کمیونٹی", description: "آپ کے اشتہار اور پوسٹس" },
+  },
+  credits: {
+    title: "اظہارِ تشکر",
+    version: "ورژن {{version}}",
+    cities: "شہروں کا ڈیٹا، چھانٹا اور درست کیا ہوا",
+    fonts: "فونٹس",
+    icons: "آئیکن",
+  },
+  errors: { identifier_in_use: "یہ لمحہ کے کسی اور اکاؤنٹ پر لگا ہوا ہے۔ کوئی اور آزمائیں۔" },
+};
