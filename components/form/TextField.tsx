@@ -6,6 +6,7 @@ import { AppTextInput } from "@/components/form/AppTextInput";
 import { FieldFrame, type FieldFrameProps, useControlStyle } from "@/components/form/FieldFrame";
 import { sizes, type TextVariant } from "@/constants/theme";
 import type { FieldProps } from "@/hooks/useAppForm";
+import { useIsRightToLeft } from "@/hooks/useLanguage";
 
 export interface TextFieldProps
   extends FieldFrameProps, FieldProps<string>, Omit<TextInputProps, "value" | "onChange"> {
@@ -19,13 +20,14 @@ export interface TextFieldProps
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, isOptional, hint, error, onChange, leading, trailing, isLeftToRight, style, ...input } =
     props;
+  const isLayoutRightToLeft = useIsRightToLeft();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error}>
       <View
         style={[
           useControlStyle({ hasError: Boolean(error), isFocused }),
-          isLeftToRight && styles.leftToRightControl,
+          isLeftToRight && isLayoutRightToLeft && styles.reversed,
         ]}
       >
         {leading}
@@ -60,6 +62,6 @@ export function MaskedField({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: sizes.control * 2, textAlignVertical: "top" },
-  leftToRightControl: { direction: "ltr" },
+  reversed: { flexDirection: "row-reverse" },
   leftToRightInput: { textAlign: "left", writingDirection: "ltr" },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useContentStyle, useRefreshControl } from "@/components/layout/Body";
 import { GroupedItem } from "@/components/RowGroup";
 import { SectionHeader } from "@/components/Section";
-import { spacing } from "@/constants/theme";
+import { type ColorName, spacing } from "@/constants/theme";
 
 export type ListLayout = "cards" | "rows" | "grid";
 
@@ -17,6 +17,8 @@ export interface ListProps<Item> {
   layout?: ListLayout;
   /** Consecutive items with the same title form a section. Not for a grid. */
   getSectionTitle?: (item: Item) => string;
+  /** The colour of a row, such as `unreadRow`. */
+  getItemBackground?: (item: Item) => ColorName | undefined;
   /** Scrolls with the list. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -51,7 +53,7 @@ export function List<Item>({
       <View style={(isLast || layout === "cards") && styles.spaced}>
         {isFirst && getSectionTitle?.(item) ? <SectionHeader title={getSectionTitle(item)} /> : null}
         {layout === "rows" ? (
-          <GroupedItem isFirst={isFirst} isLast={isLast}>
+          <GroupedItem isFirst={isFirst} isLast={isLast} background={props.getItemBackground?.(item)}>
             {content}
           </GroupedItem>
         ) : (

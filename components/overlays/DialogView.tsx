@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -20,6 +20,7 @@ export function DialogView({ dialog }: { dialog: Dialog }): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
+    if (Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", dismissDialog);
     return () => subscription.remove();
   }, []);
