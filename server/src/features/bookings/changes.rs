@@ -1,10 +1,11 @@
 use uuid::Uuid;
 
-use super::{queries, types::Booking};
+use super::{queries, reminder::update_event_reminder, types::Booking};
 use crate::{
     error::{ApiError, ApiResult},
     features::{
         notifications::{NewNotification, NotificationCategory, NotificationTarget},
+        projects,
         sync::Entity,
     },
     write_transaction::WriteTransaction,
@@ -19,7 +20,9 @@ pub(super) async fn publish_change(transaction: &mut WriteTransaction, id: Uuid)
         .ok_or(ApiError::NotFound)?;
     for user_id in booking.list_calendar_user_ids() {
         transaction.record_change(user_id, Entity::Booking, id);
+        update_event_reminder(transaction, user_id, booking.event_id).await?;
     }
+    projects::service::handle_booking_change(transaction, booking.event_id, booking.crew_id).await?;
     Ok(booking)
 }
 

@@ -6,6 +6,7 @@ pub mod errors;
 mod event;
 mod handlers;
 pub mod queries;
+mod reminder;
 pub mod service;
 pub mod sync;
 pub mod types;

@@ -30,7 +30,7 @@ pub(super) async fn lock_bookings(connection: &mut PgConnection, ids: &[Uuid]) -
 }
 
 /// Serialises the transactions that add to these users' calendars.
-pub(super) async fn lock_calendars(connection: &mut PgConnection, user_ids: &[Uuid]) -> sqlx::Result<()> {
+pub async fn lock_calendars(connection: &mut PgConnection, user_ids: &[Uuid]) -> sqlx::Result<()> {
     sqlx::query!(
         "SELECT FROM (SELECT id FROM unnest($1::uuid[]) id ORDER BY id) sorted,
                      pg_advisory_xact_lock(hashtextextended('calendar:' || sorted.id, 0))",

@@ -8,6 +8,7 @@ use super::{
     changes::{notify_party, publish_change},
     errors::{ALREADY_BOOKED, BOOKING_ENDED, BOOKING_IN_PROJECT, BOOKING_NOT_CONFIRMED, BOOKING_NOT_ENDED},
     queries,
+    reminder::update_event_reminder,
     types::{Booking, BookingSource, BookingStatus, CalendarEvent, NewBooking},
 };
 use crate::{
@@ -95,7 +96,7 @@ pub async fn attach_to_event(
     let booking = lock_booking(transaction, owner_id, booking_id).await?;
     queries::update_entry(transaction, booking.id, event_id, project_id).await?;
     publish_change(transaction, booking.id).await?;
-    Ok(())
+    update_event_reminder(transaction, owner_id, booking.event_id).await
 }
 
 /// Cancels one booking as `user_id`, who is its owner, crew member or client. A repeat does nothing.

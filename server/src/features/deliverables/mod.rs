@@ -1,9 +1,15 @@
-pub mod sync;
+//! Albums, films and edits, tracked until their handover. See docs/projects.md.
 
-use utoipa_axum::router::OpenApiRouter;
+mod handlers;
+mod queries;
+pub mod service;
+pub mod sync;
+pub mod types;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
 
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
+    OpenApiRouter::new().routes(routes!(handlers::save_deliverable, handlers::delete_deliverable))
 }

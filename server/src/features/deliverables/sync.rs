@@ -1,22 +1,4 @@
-use serde::Serialize;
-use sqlx::PgConnection;
-use utoipa::ToSchema;
-use uuid::Uuid;
-
-#[derive(Debug, Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct DeliverableRecord {
-    pub id: Uuid,
-}
-
-pub async fn load_deliverables(
-    _connection: &mut PgConnection,
-    _user_id: Uuid,
-    _ids: &[Uuid],
-) -> sqlx::Result<Vec<DeliverableRecord>> {
-    Ok(Vec::new())
-}
-
-pub async fn list_deliverable_ids(_connection: &mut PgConnection, _user_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
-    Ok(Vec::new())
-}
+pub use super::{
+    queries::{list_deliverable_ids, load_deliverables},
+    types::DeliverableRecord,
+};

@@ -78,8 +78,9 @@ fn build_notification(reminder: &DueReminder) -> NewNotification {
         ReminderKind::Quotation => "reminders.quotation",
         ReminderKind::Manual => "reminders.manual",
     };
-    let mut notification = NewNotification::new(NotificationCategory::Reminders, locale_key, *reminder.target)
-        .with_text("text", &reminder.text);
+    let mut notification =
+        NewNotification::new(NotificationCategory::Reminders, locale_key, *reminder.target)
+            .with_text("text", &reminder.text);
     if let Some(date) = reminder.source_date {
         notification = notification.with_date("date", date);
     }

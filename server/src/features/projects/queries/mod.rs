@@ -1,0 +1,3 @@
+pub mod events;
+pub mod projects;
+pub mod records;
