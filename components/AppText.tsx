@@ -22,15 +22,15 @@ function getFontStyle(variant: TextVariant, script: Script): TextStyle {
   const style = { fontFamily: font[weight], fontSize: size, lineHeight: Math.round(size * font.lineHeight) };
   if (font.overhang === 0) return style;
 
-  // Nastaliq strokes reach past their box. The padding keeps them from being clipped, and the negative
-  // margins return that space to the layout. The letters sit low in their line, so the top gives back more.
+  // Nastaliq strokes reach past their line, and the padding keeps them from being clipped. Most of the tall
+  // line is empty, above all its top, so negative margins return that space to the layout.
   const overhang = size * font.overhang;
   return {
     ...style,
-    paddingHorizontal: overhang,
-    marginHorizontal: -overhang,
-    marginTop: -overhang * 1.5,
-    marginBottom: -overhang * 0.5,
+    paddingHorizontal: overhang / 2,
+    paddingTop: overhang,
+    marginTop: -overhang * 2.5,
+    marginBottom: -overhang / 2,
   };
 }
 

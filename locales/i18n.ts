@@ -42,8 +42,9 @@ export async function activateLanguage(language: Language): Promise<void> {
   await i18n.changeLanguage(language);
 }
 
-/** Returns `t` for a document or message in a language other than the interface's. */
-export function getTranslator(language: Language): typeof i18n.t {
+/** Returns `t` for a document or message in `language`, which is the interface's by default. */
+export function getTranslator(language?: Language): typeof i18n.t {
+  if (!language) return i18n.t;
   loadTranslation(language);
   return i18n.getFixedT(language) as typeof i18n.t;
 }

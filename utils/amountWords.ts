@@ -1,4 +1,5 @@
-import { i18n } from "@/locales/i18n";
+import type { Language } from "@/constants/languages";
+import { getTranslator } from "@/locales/i18n";
 import { usesLakhGrouping } from "@/utils/money";
 
 const LAKH_UNITS = [
@@ -13,11 +14,12 @@ const MILLION_UNITS = [
 ] as const;
 
 /** Reads an amount back as it is spoken, such as "1 lakh 30 thousand", so that a missing zero is noticed. */
-export function formatAmountInWords(amount: number, currency: string): string {
+export function formatAmountInWords(amount: number, currency: string, language?: Language): string {
+  const t = getTranslator(language);
   const parts: string[] = [];
   let remainder = amount;
   for (const [unit, size] of usesLakhGrouping(currency) ? LAKH_UNITS : MILLION_UNITS) {
-    if (remainder >= size) parts.push(`${Math.floor(remainder / size)} ${i18n.t(`common.units.${unit}`)}`);
+    if (remainder >= size) parts.push(`${Math.floor(remainder / size)} ${t(`common.units.${unit}`)}`);
     remainder %= size;
   }
   if (remainder > 0 || parts.length === 0) parts.push(String(remainder));

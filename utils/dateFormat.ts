@@ -1,4 +1,5 @@
-import { i18n } from "@/locales/i18n";
+import type { Language } from "@/constants/languages";
+import { getTranslator, i18n } from "@/locales/i18n";
 import {
   type ClockTime,
   countDaysBetween,
@@ -10,8 +11,12 @@ import {
 } from "@/utils/dates";
 
 // Names come from the app's locales: moment's Hindi and Urdu locales change digits and the global locale.
-function getName(list: "months" | "shortMonths" | "weekdays" | "shortWeekdays", index: number): string {
-  return i18n.t(`common.dates.${list}`).split(",")[index] ?? "";
+function getName(
+  list: "months" | "shortMonths" | "weekdays" | "shortWeekdays",
+  index: number,
+  language?: Language,
+): string {
+  return getTranslator(language)(`common.dates.${list}`).split(",")[index] ?? "";
 }
 
 /** `index` 0 is Sunday. */
@@ -31,14 +36,14 @@ export function getShortWeekdayName(index: number): string {
  */
 export type DateStyle = "short" | "medium" | "long" | "weekday" | "month" | "shortMonth";
 
-export function formatDate(date: IsoDate, style: DateStyle = "medium"): string {
+export function formatDate(date: IsoDate, style: DateStyle = "medium", language?: Language): string {
   const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
-  return i18n.t(`common.dates.formats.${style}`, {
+  return getTranslator(language)(`common.dates.formats.${style}`, {
     year,
     day,
-    month: getName("months", month - 1),
-    shortMonth: getName("shortMonths", month - 1),
-    weekday: getName("weekdays", getWeekdayIndex(date)),
+    month: getName("months", month - 1, language),
+    shortMonth: getName("shortMonths", month - 1, language),
+    weekday: getName("weekdays", getWeekdayIndex(date), language),
   });
 }
 
@@ -59,24 +64,33 @@ function getDayPeriod(hour: number): "earlyNight" | "morning" | "afternoon" | "e
 }
 
 /** "8 pm" or "8:30 pm". Urdu and Hindi name the part of the day instead. */
-export function formatTime(time: ClockTime): string {
+export function formatTime(time: ClockTime, language?: Language): string {
   const hour = Number(time.slice(0, 2));
   const minutes = time.slice(3, 5);
   const clock = `${hour % 12 || 12}${minutes === "00" ? "" : `:${minutes}`}`;
-  return i18n.t(`common.dates.times.${getDayPeriod(hour)}`, { clock });
+  return getTranslator(language)(`common.dates.times.${getDayPeriod(hour)}`, { clock });
 }
 
 /** "8 pm – 2 am", or "All day" without a start. */
-export function formatTimeRange(start?: ClockTime | null, end?: ClockTime | null): string {
-  if (!start) return i18n.t("common.dates.allDay");
-  return end ? `${formatTime(start)} – ${formatTime(end)}` : formatTime(start);
+export function formatTimeRange(
+  start?: ClockTime | null,
+  end?: ClockTime | null,
+  language?: Language,
+): string {
+  if (!start) return getTranslator(language)("common.dates.allDay");
+  return end ? `${formatTime(start, language)} – ${formatTime(end, language)}` : formatTime(start, language);
 }
 
 /** "10 March 2027, 8 pm" in `timeZone`. */
-export function formatDateTime(instant: Instant, timeZone: string, style: DateStyle = "long"): string {
-  return i18n.t("common.dates.formats.dateTime", {
-    date: formatDate(getLocalDate(instant, timeZone), style),
-    time: formatTime(getLocalTime(instant, timeZone)),
+export function formatDateTime(
+  instant: Instant,
+  timeZone: string,
+  style: DateStyle = "long",
+  language?: Language,
+): string {
+  return getTranslator(language)("common.dates.formats.dateTime", {
+    date: formatDate(getLocalDate(instant, timeZone), style, language),
+    time: formatTime(getLocalTime(instant, timeZone), language),
   });
 }
 
