@@ -2,29 +2,32 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Row } from "@/components/Row";
-import { useAction } from "@/hooks/useAction";
 import { useSignOut } from "@/hooks/useSignOut";
 import { confirmAction } from "@/stores/dialog";
-import { countOperations } from "@/sync/outbox";
-import { readCache } from "@/sync/session";
+import { useOutboxCounts } from "@/sync/hooks";
 
-/** Signing out erases this device's outbox, so the question names what would be lost. */
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const confirmSignOut = useAction(async () => {
-    const { pendingCount, rejectedCount } = await readCache(countOperations);
-    const count = pendingCount + rejectedCount;
-    const isConfirmed = await confirmAction({
+  const { pendingCount, rejectedCount } = useOutboxCounts();
+
+  async function confirmSignOut(): Promise<void> {
+    // With unsynced changes, `useSignOut` asks its own question.
+    const hasUnsyncedChanges = pendingCount + rejectedCount > 0;
+    const question = {
       title: t("settings.signOut.question"),
-      message: count > 0 ? t("settings.signOut.unsynced", { count }) : t("settings.signOut.message"),
-      confirmLabel: t(count > 0 ? "settings.signOut.confirmAnyway" : "settings.signOut.title"),
-      isDestructive: count > 0,
-    });
-    if (isConfirmed) signOut.run();
-  });
+      message: t("settings.signOut.message"),
+      confirmLabel: t("settings.signOut.title"),
+    };
+    if (hasUnsyncedChanges || (await confirmAction(question))) signOut.run();
+  }
 
   return (
-    <Row icon="log-out" title={t("settings.signOut.title")} hasChevron={false} onPress={confirmSignOut.run} />
+    <Row
+      icon="log-out"
+      title={t("settings.signOut.title")}
+      hasChevron={false}
+      onPress={() => void confirmSignOut()}
+    />
   );
 }

@@ -3,7 +3,7 @@ export const profile = {
   preview: "Preview",
   perDay: "{{amount}} per day",
   share: "Share my page",
-  shareHint: "Clients see your work and ask for a date",
+  shareHint: "Clients can request a date there",
   shareText: "{{name}} on Lamha. See the work and request a booking:\n{{url}}",
   sections: { work: "My work", profile: "Profile details" },
   links: {
@@ -80,7 +80,7 @@ export const profile = {
     items: "What’s included",
     itemsHint: "One per line, like “Highlight film”",
     emptyTitle: "No packages yet",
-    emptyMessage: "Show what you offer and its price, so people can book without bargaining first.",
+    emptyMessage: "Show what you offer and its price, so people can book you faster.",
     deleteQuestion: "Delete this package?",
   },
   portfolio: {

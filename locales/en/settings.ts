@@ -25,9 +25,6 @@ export const settings = {
     title: "Sign out",
     question: "Sign out of Lamha?",
     message: "Your records stay safe in your account, and are removed from this phone.",
-    unsynced_one: "{{count}} change on this phone has not synced. Signing out erases it for good.",
-    unsynced_other: "{{count}} changes on this phone have not synced. Signing out erases them for good.",
-    confirmAnyway: "Sign out anyway",
   },
   notifications: {
     allow: "Allow notifications",

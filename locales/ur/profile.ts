@@ -3,7 +3,7 @@ import type { profile as english } from "@/locales/en/profile";
 export const profile: typeof english = {
   edit: "پروفائل بدلیں",
   preview: "پروفائل دیکھیں",
-  perDay: "{{amount}} یومیہ",
+  perDay: "یومیہ {{amount}}",
   share: "میرا صفحہ شیئر کریں",
   shareHint: "گاہک آپ کا کام دیکھ کر تاریخ مانگ سکتے ہیں",
   shareText: "لمحہ پر {{name}}۔ کام دیکھیں اور بکنگ کی درخواست بھیجیں:\n{{url}}",

@@ -53,6 +53,7 @@ export default function NotificationsScreen({ navigation }: ScreenProps<"Notific
           t(getLocalDate(createdAt, timeZone) === today ? "common.dates.today" : "notifications.earlier")
         }
         renderItem={(item) => <NotificationRow notification={item} onPress={() => openNotification(item)} />}
+        getItemBackground={({ isRead }) => (isRead ? "card" : "unreadRow")}
         empty={
           <EmptyState
             icon="notifications"

@@ -32,6 +32,10 @@ for style in 400Regular 600SemiBold 700Bold; do
   subset_font "$sans" "devanagari-$weight.woff2" "$devanagari" --layout-features='*' --flavor=woff2
 done
 
+# Only the letters of "हिन्दी", for the language switcher of the server's pages.
+subset_font noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf language-name-hi.woff2 \
+  U+926,U+928,U+939,U+93F,U+940,U+94D --layout-features='*' --flavor=woff2
+
 python3 -m fontTools.ttLib.woff2 compress "$output_directory/nastaliq-400.ttf" -o "$output_directory/nastaliq-400.woff2"
 
 cp "$source_directory/inter/LICENSE_FONT" "$output_directory/OFL-inter.txt"

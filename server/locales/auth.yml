@@ -10,4 +10,4 @@ auth.code_text:
 auth.deletion_code_text:
   en: "%{code} is the code to permanently delete your Lamha account. It works for 10 minutes. Never share it with anyone."
   ur: "%{code} آپ کا لمحہ اکاؤنٹ ہمیشہ کے لیے حذف کرنے کا کوڈ ہے۔ یہ 10 منٹ تک چلے گا۔ کسی کو نہ بتائیں۔"
-  hi: "%{code} आपका लम्हा खाता हमेशा के लिए हटाने का कोड है। यह 10 मिनट तक चलेगा। किसी को न बताएँ।"
+  hi: "%{code} आपका लम्हा अकाउंट हमेशा के लिए हटाने का कोड है। यह 10 मिनट तक चलेगा। किसी को न बताएँ।"

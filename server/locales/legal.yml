@@ -18,7 +18,7 @@ legal.terms.service.text:
 legal.terms.account.heading:
   en: "Your account"
   ur: "آپ کا اکاؤنٹ"
-  hi: "आपका खाता"
+  hi: "आपका अकाउंट"
 legal.terms.account.text:
   en: "You must be 18 or older and give true details. Keep your sign-in codes to yourself: Lamha's team never asks for one. A badge means that our team checked a document. It is not a guarantee of anyone's work."
   ur: "آپ کی عمر کم از کم 18 سال ہو اور آپ کی معلومات درست ہوں۔ سائن اِن کوڈ کسی کو نہ بتائیں، لمحہ کی ٹیم کبھی کوڈ نہیں مانگتی۔ بیج کا مطلب ہے کہ ہماری ٹیم نے دستاویز دیکھی ہے۔ یہ کسی کے کام کی ضمانت نہیں۔"
@@ -46,7 +46,7 @@ legal.terms.conduct.heading:
 legal.terms.conduct.text:
   en: "Fraud, harassment, false reviews, stolen equipment, pirated files and unlawful content are not allowed. You can block or report anyone. We may remove content and suspend accounts that break these terms."
   ur: "دھوکا، ہراسانی، جھوٹے ریویو، چوری کا سامان، چوری کی فائلیں اور غیر قانونی مواد منع ہے۔ آپ کسی کو بھی بلاک یا رپورٹ کر سکتے ہیں۔ خلاف ورزی پر ہم مواد ہٹا سکتے ہیں اور اکاؤنٹ معطل کر سکتے ہیں۔"
-  hi: "धोखाधड़ी, उत्पीड़न, झूठे रिव्यू, चोरी का सामान, पाइरेटेड फ़ाइलें और ग़ैरक़ानूनी सामग्री मना है। आप किसी को भी ब्लॉक या रिपोर्ट कर सकते हैं। शर्तें तोड़ने पर हम सामग्री हटा सकते हैं और खाता निलंबित कर सकते हैं।"
+  hi: "धोखाधड़ी, उत्पीड़न, झूठे रिव्यू, चोरी का सामान, पाइरेटेड फ़ाइलें और ग़ैरक़ानूनी सामग्री मना है। आप किसी को भी ब्लॉक या रिपोर्ट कर सकते हैं। शर्तें तोड़ने पर हम सामग्री हटा सकते हैं और अकाउंट निलंबित कर सकते हैं।"
 legal.terms.documents.heading:
   en: "Quotations and agreements"
   ur: "کوٹیشن اور معاہدے"
@@ -58,11 +58,11 @@ legal.terms.documents.text:
 legal.terms.ending.heading:
   en: "Availability and leaving"
   ur: "دستیابی اور اکاؤنٹ ختم کرنا"
-  hi: "उपलब्धता और खाता बंद करना"
+  hi: "उपलब्धता और अकाउंट बंद करना"
 legal.terms.ending.text:
   en: "We work to keep Lamha running but cannot promise that it never stops, so keep backups of your records. You can delete your account at any time in Settings. For questions, use Help and support in the app."
   ur: "ہم لمحہ کو چلتا رکھنے کی پوری کوشش کرتے ہیں مگر یہ وعدہ نہیں کر سکتے کہ یہ کبھی نہیں رکے گا، اس لیے اپنے ریکارڈ کا بیک اپ رکھیں۔ آپ سیٹنگز سے کبھی بھی اکاؤنٹ حذف کر سکتے ہیں۔ سوال ہو تو ایپ میں مدد سے رابطہ کریں۔"
-  hi: "हम लम्हा को चालू रखने की पूरी कोशिश करते हैं, पर यह वादा नहीं कर सकते कि यह कभी नहीं रुकेगा, इसलिए अपने रिकॉर्ड का बैकअप रखें। आप सेटिंग्स से कभी भी खाता हटा सकते हैं। सवाल हो तो ऐप में मदद से संपर्क करें।"
+  hi: "हम लम्हा को चालू रखने की पूरी कोशिश करते हैं, पर यह वादा नहीं कर सकते कि यह कभी नहीं रुकेगा, इसलिए अपने रिकॉर्ड का बैकअप रखें। आप सेटिंग्स से कभी भी अकाउंट हटा सकते हैं। सवाल हो तो ऐप में मदद से संपर्क करें।"
 legal.privacy.collected.heading:
   en: "What we keep"
   ur: "ہم کیا محفوظ رکھتے ہیں"
@@ -94,7 +94,7 @@ legal.privacy.staff.heading:
 legal.privacy.staff.text:
   en: "Our team sees your account details, verification documents, support tickets and reported content. Each view of a document is logged. Messages are checked automatically for scam wording; the team reads one only if it is reported."
   ur: "ہماری ٹیم آپ کے اکاؤنٹ کی تفصیل، تصدیقی دستاویزات، مدد کی درخواستیں اور رپورٹ کیا گیا مواد دیکھتی ہے۔ دستاویز جب بھی دیکھی جائے اس کا اندراج ہوتا ہے۔ پیغامات میں دھوکے والے الفاظ خودکار طور پر جانچے جاتے ہیں، ٹیم پیغام صرف رپورٹ ہونے پر پڑھتی ہے۔"
-  hi: "हमारी टीम आपके खाते की जानकारी, सत्यापन के दस्तावेज़, सहायता टिकट और रिपोर्ट की गई सामग्री देखती है। दस्तावेज़ जब भी देखा जाए, वह दर्ज होता है। संदेशों में ठगी वाले शब्द अपने आप जाँचे जाते हैं; टीम संदेश तभी पढ़ती है जब उसकी रिपोर्ट हो।"
+  hi: "हमारी टीम आपके अकाउंट की जानकारी, सत्यापन के दस्तावेज़, सहायता टिकट और रिपोर्ट की गई सामग्री देखती है। दस्तावेज़ जब भी देखा जाए, वह दर्ज होता है। संदेशों में ठगी वाले शब्द अपने आप जाँचे जाते हैं; टीम संदेश तभी पढ़ती है जब उसकी रिपोर्ट हो।"
 legal.privacy.processors.heading:
   en: "Who helps us deliver"
   ur: "پیغام پہنچانے والے ادارے"
@@ -110,7 +110,7 @@ legal.privacy.control.heading:
 legal.privacy.control.text:
   en: "In the app you can correct your profile, export or back up your records, switch off notifications and delete your account. For any other request, use Help and support."
   ur: "ایپ میں آپ پروفائل درست کر سکتے ہیں، ریکارڈ ایکسپورٹ یا بیک اپ کر سکتے ہیں، اطلاعات بند کر سکتے ہیں اور اکاؤنٹ حذف کر سکتے ہیں۔ کسی اور درخواست کے لیے مدد سے رابطہ کریں۔"
-  hi: "ऐप में आप प्रोफ़ाइल सुधार सकते हैं, रिकॉर्ड एक्सपोर्ट या बैकअप कर सकते हैं, सूचनाएँ बंद कर सकते हैं और खाता हटा सकते हैं। किसी और अनुरोध के लिए मदद से संपर्क करें।"
+  hi: "ऐप में आप प्रोफ़ाइल सुधार सकते हैं, रिकॉर्ड एक्सपोर्ट या बैकअप कर सकते हैं, सूचनाएँ बंद कर सकते हैं और अकाउंट हटा सकते हैं। किसी और अनुरोध के लिए मदद से संपर्क करें।"
 legal.privacy.retention.heading:
   en: "How long we keep it"
   ur: "کتنی دیر محفوظ رہتا ہے"
@@ -118,4 +118,4 @@ legal.privacy.retention.heading:
 legal.privacy.retention.text:
   en: "Verification documents are deleted 30 days after the decision. Deleting your account erases your profile, records and photos. Your messages and reviews stay without your name, and others keep their own Khata and past bookings. Copies in reports, and your clients' accepted or signed documents, stay for 90 days."
   ur: "تصدیقی دستاویزات فیصلے کے 30 دن بعد حذف ہو جاتی ہیں۔ اکاؤنٹ حذف کرنے سے آپ کی پروفائل، ریکارڈ اور تصاویر مٹ جاتی ہیں۔ آپ کے پیغامات اور ریویو نام کے بغیر رہتے ہیں، اور دوسروں کا اپنا کھاتہ اور پرانی بکنگ باقی رہتی ہے۔ رپورٹس کی نقول اور گاہکوں کی منظور یا دستخط شدہ دستاویزات 90 دن تک رہتی ہیں۔"
-  hi: "सत्यापन के दस्तावेज़ फ़ैसले के 30 दिन बाद हटा दिए जाते हैं। खाता हटाने पर आपकी प्रोफ़ाइल, रिकॉर्ड और फ़ोटो मिट जाते हैं। आपके संदेश और रिव्यू बिना नाम के रहते हैं, और दूसरों का अपना खाता और पुरानी बुकिंग बनी रहती है। रिपोर्ट की प्रतियाँ और ग्राहकों के स्वीकृत या हस्ताक्षरित दस्तावेज़ 90 दिन तक रहते हैं।"
+  hi: "सत्यापन के दस्तावेज़ फ़ैसले के 30 दिन बाद हटा दिए जाते हैं। अकाउंट हटाने पर आपकी प्रोफ़ाइल, रिकॉर्ड और फ़ोटो मिट जाते हैं। आपके संदेश और रिव्यू बिना नाम के रहते हैं, और दूसरों का अपना खाता और पुरानी बुकिंग बनी रहती है। रिपोर्ट की प्रतियाँ और ग्राहकों के स्वीकृत या हस्ताक्षरित दस्तावेज़ 90 दिन तक रहते हैं।"

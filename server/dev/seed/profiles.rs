@@ -14,14 +14,21 @@ use super::{
 use crate::support::client::ApiClient;
 
 const LOGO_COUNT: usize = 4;
-const WEDDING_PICTURE_COUNT: usize = 12;
-const CAPTIONS: [&str; 6] = [
-    "Mehndi night",
-    "Before the baraat",
-    "Stage details",
-    "Golden hour",
-    "The courtyard",
-    "Last light",
+const PORTFOLIO_SIZE: usize = 6;
+/// The captions of wedding-01.jpg to wedding-12.jpg.
+const CAPTIONS: [&str; 12] = [
+    "Arches at dusk",
+    "Garden lights",
+    "Marigold entrance",
+    "Mehndi detail",
+    "Under the canopy",
+    "Diyas",
+    "Lake palace",
+    "The send-off",
+    "Bangles",
+    "The rings",
+    "Lanterns",
+    "Dholki night",
 ];
 
 pub async fn seed(demo: &Demo) {
@@ -147,11 +154,9 @@ async fn add_packages(client: &ApiClient, user: DemoUser) {
 }
 
 async fn add_portfolio(demo: &Demo, client: &ApiClient, user: DemoUser, user_index: usize) {
-    for (index, caption) in CAPTIONS.into_iter().enumerate() {
-        let picture = format!(
-            "wedding-{:02}",
-            (user_index * 5 + index) % WEDDING_PICTURE_COUNT + 1
-        );
+    for index in 0..PORTFOLIO_SIZE {
+        let picture_index = (user_index * 5 + index) % CAPTIONS.len();
+        let picture = format!("wedding-{:02}", picture_index + 1);
         let media_id = demo
             .store_picture(client.id, MediaPurpose::Portfolio, &picture)
             .await;
@@ -160,7 +165,7 @@ async fn add_portfolio(demo: &Demo, client: &ApiClient, user: DemoUser, user_ind
         client
             .put_json(
                 &format!("/me/portfolio/{id}"),
-                json!({ "mediaId": media_id, "caption": caption }),
+                json!({ "mediaId": media_id, "caption": CAPTIONS[picture_index] }),
             )
             .await;
     }
