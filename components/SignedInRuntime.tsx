@@ -2,7 +2,9 @@ import { type ReactNode, useEffect } from "react";
 
 import { useAccountRefresh } from "@/api/auth";
 import { queryClient } from "@/api/queryClient";
+import { usePreferenceSync } from "@/api/settings";
 import { subscribeToEvent } from "@/api/socket";
+import { LocalReminderScheduler } from "@/components/projects/LocalReminderScheduler";
 import { useAccount } from "@/hooks/useAccount";
 import { useAuth } from "@/stores/auth";
 import { useConnection } from "@/stores/connection";
@@ -23,6 +25,7 @@ export function SignedInRuntime({ children }: { children: ReactNode }): ReactNod
   const { pendingCount } = useOutboxCounts();
 
   useAccountRefresh();
+  usePreferenceSync();
   useEffect(() => (token ? startSync(token) : undefined), [token]);
   useEffect(() => subscribeToEvent("notification:new", refreshServerQueries), []);
   useEffect(() => {
@@ -40,5 +43,10 @@ export function SignedInRuntime({ children }: { children: ReactNode }): ReactNod
     if (logoId && isOnline) void loadLogoDataUri(logoId);
   }, [logoId, isOnline]);
 
-  return children;
+  return (
+    <>
+      <LocalReminderScheduler />
+      {children}
+    </>
+  );
 }

@@ -2,6 +2,7 @@
 import { apiClient } from "@/api/client";
 import { ApiError } from "@/api/errors";
 import { queryClient } from "@/api/queryClient";
+import { i18n } from "@/locales/i18n";
 import { getServices } from "@/services/registry";
 import type { Services } from "@/services/types";
 import { useAuth } from "@/stores/auth";
@@ -24,10 +25,11 @@ export function getSyncEngine(): SyncEngine {
   return active.engine;
 }
 
-/** Deletes the cache, outbox and drafts of `userId` from the device. Call after `endSession`. */
+/** Deletes the cache, outbox, drafts and alerts of `userId` from the device. Call after `endSession`. */
 export async function eraseLocalData(userId: string): Promise<void> {
   await closeActiveEngine();
   await getServices().deleteDatabase(getDatabaseName(userId));
+  await getServices().notifications.replaceScheduled([], i18n.t("common.appName"));
 }
 
 export function readCache<Result>(read: (connection: Connection) => Promise<Result>): Promise<Result> {

@@ -2,6 +2,7 @@ use chrono::{DateTime, NaiveDate, Utc};
 use uuid::Uuid;
 
 use super::{
+    due_reminders::refresh_due_reminders,
     errors::{CLIENT_NOT_FOUND, ENTRY_NOT_FOUND},
     queries::{
         clients::{self, Account},
@@ -119,6 +120,7 @@ pub(super) async fn store_entry(transaction: &mut WriteTransaction, entry: NewEn
         .on_constraint("ledger_entries_client_fkey", CLIENT_NOT_FOUND)?;
     if is_inserted {
         transaction.record_change(entry.owner_id, Entity::LedgerEntry, entry.id);
+        refresh_due_reminders(transaction, entry.owner_id, entry.input.client_id).await?;
     }
     Ok(is_inserted)
 }
@@ -133,13 +135,14 @@ pub(super) async fn reverse_entry(
     let reversed = entries::load_ledger_entries(transaction, owner_id, &[reversal.reverses_id])
         .await?
         .pop();
-    reversed
+    let reversed = reversed
         .filter(|entry| entry.reverses_id.is_none())
         .ok_or(ENTRY_NOT_FOUND)?;
 
     let is_inserted = entries::insert_reversal(transaction, owner_id, reversal, created_at).await?;
     if is_inserted {
         transaction.record_change(owner_id, Entity::LedgerEntry, reversal.id);
+        refresh_due_reminders(transaction, owner_id, reversed.client_id).await?;
     }
     Ok(is_inserted)
 }

@@ -2,6 +2,7 @@ use sqlx::Connection;
 use uuid::Uuid;
 
 use super::{
+    due_reminders::refresh_due_reminders,
     errors::{ENTRY_ALREADY_REVERSED, ENTRY_DATE_IN_FUTURE, ENTRY_ID_TAKEN},
     queries::{clients, entries::NewEntry},
     service::{reverse_entry, store_entry},
@@ -42,6 +43,8 @@ async fn save_client(
 ) -> ApiResult<Effect> {
     let (id, client) = (operation.record_id, operation.parse_payload()?);
     if clients::upsert_client(transaction, owner_id, id, &client, operation.updated_at).await? {
+        // The reminders hold the name.
+        refresh_due_reminders(transaction, owner_id, id).await?;
         return Ok(Effect::Applied);
     }
     let is_owned = !load_clients(transaction, owner_id, &[id]).await?.is_empty();

@@ -1,4 +1,5 @@
 mod clients;
+mod due_dates;
 mod entries;
 mod fees;
 

@@ -4,8 +4,9 @@ use uuid::Uuid;
 
 use crate::{
     domain::Currency,
-    features::khata::types::{
-        LedgerEntryInput, LedgerEntryRecord, LedgerEntryType, LedgerReversal, PaymentMethod,
+    features::khata::{
+        rules::EffectiveEntry,
+        types::{LedgerEntryInput, LedgerEntryRecord, LedgerEntryType, LedgerReversal, PaymentMethod},
     },
 };
 
@@ -15,6 +16,12 @@ pub struct NewEntry<'a> {
     pub input: &'a LedgerEntryInput,
     pub booking_id: Option<Uuid>,
     pub created_at: DateTime<Utc>,
+}
+
+pub struct DatedCharge {
+    pub id: Uuid,
+    pub currency: Currency,
+    pub client_name: String,
 }
 
 pub async fn load_ledger_entries(
@@ -90,4 +97,40 @@ pub async fn insert_reversal(
     .execute(connection)
     .await?;
     Ok(result.rows_affected() == 1)
+}
+
+/// Includes reversed charges.
+pub async fn list_charges_with_due_date(
+    connection: &mut PgConnection,
+    owner_id: Uuid,
+    client_id: Uuid,
+) -> sqlx::Result<Vec<DatedCharge>> {
+    sqlx::query_as!(
+        DatedCharge,
+        r#"SELECT entry.id, entry.currency AS "currency: Currency", clients.name AS client_name
+           FROM ledger_entries entry JOIN clients ON clients.id = entry.client_id
+           WHERE entry.owner_id = $1 AND entry.client_id = $2 AND entry.due_date IS NOT NULL
+           ORDER BY entry.id"#,
+        owner_id,
+        client_id,
+    )
+    .fetch_all(connection)
+    .await
+}
+
+pub async fn list_effective_entries(
+    connection: &mut PgConnection,
+    owner_id: Uuid,
+    client_id: Uuid,
+) -> sqlx::Result<Vec<EffectiveEntry>> {
+    sqlx::query_as!(
+        EffectiveEntry,
+        r#"SELECT id AS "id!", entry_type AS "entry_type!: LedgerEntryType", amount AS "amount!",
+                  currency AS "currency!: Currency", date AS "date!", due_date
+           FROM effective_ledger_entries WHERE owner_id = $1 AND client_id = $2"#,
+        owner_id,
+        client_id,
+    )
+    .fetch_all(connection)
+    .await
 }
