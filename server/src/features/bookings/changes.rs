@@ -4,6 +4,7 @@ use super::{queries, reminder::update_event_reminder, types::Booking};
 use crate::{
     error::{ApiError, ApiResult},
     features::{
+        hire_requests,
         notifications::{NewNotification, NotificationCategory, NotificationTarget},
         projects,
         sync::Entity,
@@ -23,6 +24,7 @@ pub(super) async fn publish_change(transaction: &mut WriteTransaction, id: Uuid)
         update_event_reminder(transaction, user_id, booking.event_id).await?;
     }
     projects::service::handle_booking_change(transaction, booking.event_id, booking.crew_id).await?;
+    hire_requests::service::handle_booking_change(transaction, &booking).await?;
     Ok(booking)
 }
 

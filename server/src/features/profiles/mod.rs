@@ -5,7 +5,7 @@ mod handlers;
 pub mod packages;
 pub mod portfolio;
 pub mod queries;
-mod rules;
+pub mod rules;
 pub mod service;
 pub mod types;
 
