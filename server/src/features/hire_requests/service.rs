@@ -42,7 +42,7 @@ pub async fn send_request(
         .filter(|request| request.sender.id == sender.id)
         .ok_or(HIRE_REQUEST_DUPLICATE)?;
     if is_new {
-        publish_change(
+        notify_party(
             transaction,
             &request,
             "hire_requests.received",
@@ -95,7 +95,7 @@ pub(super) async fn accept_request(
     };
     let booking = bookings::service::create_booking(transaction, booking).await?;
     queries::update_status(transaction, id, HireRequestStatus::Accepted, Some(booking.id)).await?;
-    publish_change(transaction, &request, "hire_requests.accepted", &request.sender).await
+    notify_party(transaction, &request, "hire_requests.accepted", &request.sender).await
 }
 
 pub(super) async fn decline_request(
@@ -108,7 +108,7 @@ pub(super) async fn decline_request(
         return Ok(());
     };
     queries::update_status(transaction, id, HireRequestStatus::Declined, None).await?;
-    publish_change(transaction, &request, "hire_requests.declined", &request.sender).await
+    notify_party(transaction, &request, "hire_requests.declined", &request.sender).await
 }
 
 /// Withdraws an unanswered request as its sender. A repeat does nothing.
@@ -118,7 +118,7 @@ pub async fn cancel_request(transaction: &mut WriteTransaction, user_id: Uuid, i
         return Ok(());
     };
     queries::update_status(transaction, id, HireRequestStatus::Cancelled, None).await?;
-    publish_change(
+    notify_party(
         transaction,
         &request,
         "hire_requests.cancelled",
@@ -140,7 +140,7 @@ pub async fn handle_booking_change(transaction: &mut WriteTransaction, booking: 
         } else if request.event != booking.event {
             queries::update_event(transaction, request.id, &booking.event).await?;
             request.event = booking.event.clone();
-            publish_change(transaction, &request, "hire_requests.changed", &request.recipient).await?;
+            notify_party(transaction, &request, "hire_requests.changed", &request.recipient).await?;
         }
     }
     Ok(())
@@ -155,7 +155,7 @@ pub(super) async fn expire_requests(state: AppState) -> ApiResult<()> {
         };
         queries::update_status(&mut transaction, id, HireRequestStatus::Expired, None).await?;
         for request in queries::load_requests(&mut *transaction, &[id], now).await? {
-            publish_change(
+            notify_party(
                 &mut transaction,
                 &request,
                 "hire_requests.expired",
@@ -231,8 +231,8 @@ async fn lock_for_transition(
     }
 }
 
-/// Notifies `addressee`, one side of the request, and updates the project that shows the request.
-async fn publish_change(
+/// Notifies `addressee`, one side of the request, unless the other side is blocked or gone.
+async fn notify_party(
     transaction: &mut WriteTransaction,
     request: &HireRequest,
     kind: &'static str,
