@@ -21,6 +21,7 @@ async function pressNotification(): Promise<TestApi> {
     items: [notification],
     nextCursor: null,
   }));
+  api.handle("post", "/notifications/{id}/read", () => undefined);
   await renderScreen("Notifications", undefined, { api });
   await userEvent.press(await screen.findByText("Payment due"));
   return api;
