@@ -1,0 +1,125 @@
+//! Urdu and Hindi in Latin letters, which share most words.
+
+use super::{Concept::*, Table};
+
+pub const TERMS: Table = &[
+    (
+        Other,
+        "do din, do hafte, do ghante, do log, do baje, do camera, pehle din, pehle bhi, pahle bhi,
+         pehle se, pahle se, pehle wala, pehle wali, pehle wale, pehle jaisa, aadha ghanta, aadhe ghante,
+         aadha din",
+    ),
+    (
+        Boundary,
+        "phir, fir, phr, baki, baaqi, lekin, magar, kyunki, kyunke",
+    ),
+    (
+        Send,
+        "bhej*, bej, bejo, bhj*, bhaij*, bhijwa*, do, de, dein, den, dain, dena, deni, dene, dijiye,
+         dijie, dijye, dedo, dedein, dedena, dedain, kar do, kr do, kardo, krdo, kar dein, kr dein,
+         kar dain, kr dain, kar den, kr den, kardein, karo, kro, karein, karen, krein, krain, kijiye,
+         karwa*, krwa*, kara do, kara dein, daal*, dalwa*, likh*",
+    ),
+    (
+        Tell,
+        "bata*, bta*, bolo, bol, boliye, suna do, sunao, padh*, parh*, kya, kia",
+    ),
+    (
+        Need,
+        "chahiye, chahie, chahye, chaiye, chiye, zaroori, jaruri, lazmi, zaroorat, jarurat, lagega,
+         lagegi, lagenge, lage ga, lagta hai, lagti hai, hoga, hogi, honge, ho ga, ho gi, padega, padegi,
+         padenge, parega, paregi, pare ga, lunga, lungi, loon ga, leta hun, leta hu, lete hain, lete hai",
+    ),
+    (
+        Statement,
+        "bhej diya, bhej dia, bhej di, bhej diye, bheja, bheji, de diya, de dia, de di, de diye, diya,
+         kar diya, kr diya, kar dia, kr dia, kar di, kar diye, karwa diya, karwa di, daal diya, daal diye,
+         bhej dunga, bhej dungi, bhej denge, bhej doon ga, de dunga, de dungi, de denge, de doon ga,
+         kar dunga, kr dunga, kar dungi, kar denge, bhejunga, bhej raha, bhej rahi, bhejta, bata diya,
+         bataya, mil gaya, mil gya, mil gayi, mil gai, mil gaye, mil gae, ho gaya, ho gya, ho gayi,
+         ho chuki, ho chuka, milenge, milega, milegi, mil jayega, mil jayenge",
+    ),
+    (
+        Negation,
+        "nahi, nahin, nhi, nai, mat, bina, baghair, bagair, bgair",
+    ),
+    (
+        Condition,
+        "warna, wrna, jab tak, nahi to, nhi to, nahi diya to, nahi bheja to, nahi aya to",
+    ),
+    (
+        Advance,
+        "edvans*, edvance, adwaans, edwance, peshgi, paishgi, peshgee, peshagi, pesgi, bayana, biyana,
+         beyana, baiana, agrim, sai ke paise, token bhej*, token de do, token ke paise, token raqam,
+         token rashi, booking ke paise, booking k paise, booking ki raqam, booking rashi, security jama,
+         security ke paise, zar e zamanat, registration ki fees, registration ke paise",
+    ),
+    (
+        InAdvance,
+        "advance me, advance mein, advance main, advance mai, advance men, advance m",
+    ),
+    (
+        Precondition,
+        "pehle, pahle, pehlay, phle, pehly, pahile, pele, tabhi, tbhi, tab hi, tab ja ke, uske baad hi,
+         ke baad hi, k baad hi, pakki karne, pakka karne, pakki karni, book karne, book karni,
+         book karwane, block karne, confirm karne, hold karne, hold karna, reserve karne, rokne,
+         booking ke liye, booking k liye, job ke liye, job k liye, registration ke liye,
+         registration k liye, rakh lunga, rok lunga, pakki hogi, pakki ho jayegi",
+    ),
+    (
+        Shipping,
+        "tcs, kuriyar, bilty",
+    ),
+    (
+        Payment,
+        "adaigi, adayegi, adaegi, bhugtan, bhugtaan",
+    ),
+    (
+        Pay,
+        "ada, jama",
+    ),
+    (
+        Money,
+        "paise, paisa, paisay, pese, pesay, paisy, paison, raqam, rashi, rupay, rupaye, rupye, rupe,
+         hazar, hajar, hzar, sau, aadha, aadhi, aadhe, fisad, kiraya, kiraye, kharcha",
+    ),
+    (
+        NonMonetary,
+        "tasveer*, foto, fotos, kaam, shukriya, shukria, dhanyavad, dhanyawad, mubarak*, eid, badhai,
+         shubh*, ittila, ittela, itla, suchna, jankari, ijazat, mazrat, maafi, tayyari, log, mehman",
+    ),
+    (
+        OneTimeCode,
+        "otipi, o ti pi, tasdeeqi code, tasdeeqi kod, tasdeeq code, satyapan code, satyapan kod,
+         verification kod, verifcation kod",
+    ),
+    (
+        Credential,
+        "khufia code, gupt code, atm ka pin, card ka pin, card ke peeche",
+    ),
+    (
+        Code,
+        "kod, koad",
+    ),
+    (
+        HarmlessQualifier,
+        "rang, darwaz*, darwaj*, taala, taale, ilaqe, ilake, daak, kapr*, kapd*",
+    ),
+    (
+        CodeLength,
+        "chaar, panch, chhe, chhah, chay, chey, saat, aath",
+    ),
+    (
+        Digits,
+        "hinds*, hindas*, ank, anko, ankon, adad, akshar",
+    ),
+    (
+        Sms,
+        "jo message, jo msg, jo mesej, jo number, jo no, message me jo, msg me jo, message mein jo,
+         msg mein jo, message wala number, msg wala number",
+    ),
+    (
+        Arrived,
+        "aaya, aayi, aaye, aya ho*, aayega, aega, aa gaya, aa gya, aa gayi, mila, mili",
+    ),
+];
