@@ -28,6 +28,7 @@ SELECT id, second_user_id, first_user_id, job_id, listing_id, last_sequence,
        last_message_at, second_read_sequence, first_read_sequence
 FROM threads;
 
+-- The column order is the field order of the Rust type Message, which decodes whole rows.
 CREATE TABLE messages (
     -- Chosen by the sender's device, so a resend is recognised.
     id uuid PRIMARY KEY,
@@ -38,6 +39,7 @@ CREATE TABLE messages (
     sender_id uuid NOT NULL,
     text text NOT NULL,
     photo_id uuid REFERENCES media ON DELETE SET NULL,
+    flagged boolean NOT NULL GENERATED ALWAYS AS (flag_reason IS NOT NULL) STORED,
     flag_reason text CHECK (flag_reason IN ('advance_payment', 'code_request')),
     sent_at timestamptz NOT NULL,
     CONSTRAINT messages_sequence_unique UNIQUE (thread_id, sequence)

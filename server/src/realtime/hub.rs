@@ -1,3 +1,4 @@
+use std::cell::LazyCell;
 use std::collections::HashMap;
 use std::sync::atomic::{AtomicU64, Ordering};
 use std::sync::{Arc, Mutex, MutexGuard, PoisonError};
@@ -17,7 +18,9 @@ pub enum SocketCommand {
     CheckSession,
 }
 
-type SocketsByUser = HashMap<Uuid, Vec<(u64, mpsc::Sender<SocketCommand>)>>;
+pub type SocketId = u64;
+
+type SocketsByUser = HashMap<Uuid, Vec<(SocketId, mpsc::Sender<SocketCommand>)>>;
 
 /// The sockets of this process, by user.
 #[derive(Default)]
@@ -30,7 +33,7 @@ pub struct Hub {
 pub struct Subscription {
     hub: Arc<Hub>,
     user_id: Uuid,
-    socket_id: u64,
+    pub socket_id: SocketId,
     pub commands: mpsc::Receiver<SocketCommand>,
 }
 
@@ -55,20 +58,29 @@ impl Hub {
     }
 
     pub fn send_event(&self, user_id: Uuid, event: &ServerEvent) {
-        if self.is_connected(user_id) {
-            self.send_command(user_id, &SocketCommand::Send(encode_event(event)));
-        }
+        self.send_event_except(user_id, event, None);
+    }
+
+    pub fn send_event_except(&self, user_id: Uuid, event: &ServerEvent, excluded_id: Option<SocketId>) {
+        let text = LazyCell::new(|| encode_event(event));
+        self.retain_sockets(user_id, |socket_id, sender| {
+            Some(socket_id) == excluded_id || sender.try_send(SocketCommand::Send(text.clone())).is_ok()
+        });
     }
 
     pub fn send_command(&self, user_id: Uuid, command: &SocketCommand) {
         self.retain_sockets(user_id, |_, sender| sender.try_send(command.clone()).is_ok());
     }
 
+    pub fn close_user_sockets(&self, user_id: Uuid) {
+        self.lock_sockets().remove(&user_id);
+    }
+
     pub fn close_all(&self) {
         self.lock_sockets().clear();
     }
 
-    fn retain_sockets(&self, user_id: Uuid, should_keep: impl Fn(u64, &mpsc::Sender<SocketCommand>) -> bool) {
+    fn retain_sockets(&self, user_id: Uuid, should_keep: impl Fn(SocketId, &mpsc::Sender<SocketCommand>) -> bool) {
         let mut sockets = self.lock_sockets();
         let Some(user_sockets) = sockets.get_mut(&user_id) else {
             return;

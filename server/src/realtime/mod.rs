@@ -9,6 +9,7 @@ mod socket;
 use std::sync::Arc;
 
 pub use events::{ClientEvent, ServerEvent};
+pub use hub::SocketId;
 use hub::{Hub, Subscription};
 use relay::RelayMessage;
 use sqlx::PgPool;
@@ -17,7 +18,7 @@ use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use uuid::Uuid;
 
-use crate::state::AppState;
+use crate::{features::chat::types::Message, state::AppState};
 
 const RELAY_QUEUE_CAPACITY: usize = 16_384;
 
@@ -55,8 +56,27 @@ impl Realtime {
     /// Sends `event` to the sockets of `user_id` in every process. Call it only after the commit.
     pub fn publish(&self, user_id: Uuid, event: ServerEvent) {
         self.hub.send_event(user_id, &event);
-        if let Err(error) = self.relay_queue.try_send(RelayMessage::Event { user_id, event }) {
-            tracing::warn!(%error, %user_id, "event was not relayed to other processes");
+        self.relay(RelayMessage::Event { user_id, event });
+    }
+
+    /// Sends `message:new` to both members' sockets, except `origin`. Call it only after the commit.
+    pub fn publish_message(&self, message: &Message, recipient_id: Uuid, origin: Option<SocketId>) {
+        let member_ids = [recipient_id, message.sender_id];
+        let event = ServerEvent::MessageNew { message: Box::new(message.clone()) };
+        for user_id in member_ids {
+            self.hub.send_event_except(user_id, &event, origin);
+        }
+        self.relay(RelayMessage::ChatMessage { message_id: message.id, member_ids });
+    }
+
+    /// Whether the user has a socket in this process.
+    pub fn is_connected(&self, user_id: Uuid) -> bool {
+        self.hub.is_connected(user_id)
+    }
+
+    fn relay(&self, message: RelayMessage) {
+        if let Err(error) = self.relay_queue.try_send(message) {
+            tracing::warn!(%error, "event was not relayed to other processes");
         }
     }
 

@@ -8,6 +8,7 @@ use axum::{
     response::Response,
 };
 use tokio::time::{Instant, sleep_until, timeout};
+use uuid::Uuid;
 
 use super::{
     events::{ClientEvent, FrameError, ServerEvent},
@@ -16,7 +17,10 @@ use super::{
 };
 use crate::{
     error::{ApiError, ApiResult},
-    features::auth::sessions::authenticate_token,
+    features::{
+        auth::sessions::authenticate_token,
+        chat::{self, types::NewMessage},
+    },
     state::AppState,
 };
 
@@ -53,6 +57,7 @@ pub async fn open_socket(State(state): State<AppState>, upgrade: WebSocketUpgrad
             let rate_limit = FrameRateLimit::new(Instant::now());
             Connection {
                 state,
+                user_id: user.id,
                 token,
                 socket,
                 subscription,
@@ -64,6 +69,7 @@ pub async fn open_socket(State(state): State<AppState>, upgrade: WebSocketUpgrad
 
 struct Connection {
     state: AppState,
+    user_id: Uuid,
     token: String,
     socket: WebSocket,
     subscription: Subscription,
@@ -127,11 +133,33 @@ impl Connection {
     async fn handle_event(&mut self, event: ClientEvent) -> Flow {
         match event {
             ClientEvent::Ping => self.send_event(&ServerEvent::Pong).await,
+            // Boxed, so that an idle socket's task does not reserve memory for the queries.
+            ClientEvent::MessageSend(input) => Box::pin(self.send_message(input)).await,
+            ClientEvent::ThreadRead { thread_id, sequence } => Box::pin(self.mark_read(thread_id, sequence)).await,
         }
     }
 
+    async fn send_message(&mut self, input: NewMessage) -> Flow {
+        let (id, origin) = (input.id, Some(self.subscription.socket_id));
+        let event = match chat::service::send_message(&self.state, self.user_id, input, origin).await {
+            Ok(message) => ServerEvent::MessageAck { message: Box::new(message) },
+            Err(error) => {
+                let mut body = error.into_body();
+                let code = body.fields.pop().map_or_else(|| body.code.to_owned(), |field| field.code);
+                ServerEvent::MessageRejected { id, code }
+            }
+        };
+        self.send_event(&event).await
+    }
+
+    async fn mark_read(&mut self, thread_id: Uuid, sequence: i64) -> Flow {
+        if let Err(error) = chat::service::mark_read(&self.state, self.user_id, thread_id, sequence).await {
+            tracing::warn!(%error, %thread_id, "read position was not stored");
+        }
+        ControlFlow::Continue(())
+    }
+
     async fn check_session(&mut self) -> Flow {
-        // Boxed, so that an idle socket's task does not reserve memory for the query.
         match Box::pin(authenticate_token(&self.state, &self.token)).await {
             Ok(_) => ControlFlow::Continue(()),
             Err(ApiError::Unauthenticated) => ControlFlow::Break(SESSION_ENDED_CLOSE_CODE),
