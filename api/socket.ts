@@ -1,3 +1,5 @@
+import { AppState } from "react-native";
+
 import type { Schemas } from "@/api/types";
 import { getApiUrl, getServices } from "@/services/registry";
 import type { Unsubscribe } from "@/services/types";
@@ -26,7 +28,12 @@ export function startSocket(sessionToken: string): Unsubscribe {
   token = sessionToken;
   failureCount = 0;
   connect();
+  // The server pushes only to a user without a socket, and a suspended app would leave its own half open.
+  const appState = AppState.addEventListener("change", (state) => {
+    if (state === "background") disconnect();
+  });
   return () => {
+    appState.remove();
     token = null;
     disconnect();
   };
@@ -48,6 +55,10 @@ export function subscribeToEvent<Type extends ServerEvent["type"]>(
   };
   listeners.add(filterEvent);
   return () => void listeners.delete(filterEvent);
+}
+
+export function isSocketReady(): boolean {
+  return isReady;
 }
 
 /** Returns false, and queues nothing, while the socket is not ready. */

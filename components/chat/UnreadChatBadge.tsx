@@ -1,3 +1,8 @@
-export function UnreadChatBadge(): null {
-  return null;
+import type { ReactElement } from "react";
+
+import { useUnreadThreadCount } from "@/api/chat";
+import { CountBadge } from "@/components/CountBadge";
+
+export function UnreadChatBadge(): ReactElement {
+  return <CountBadge count={useUnreadThreadCount()} />;
 }

@@ -1,1 +1,40 @@
-export const moderation = { errors: {} };
+export const moderation = {
+  block: "Block",
+  unblock: "Unblock",
+  report: "Report",
+  blockQuestion: "Block {{name}}?",
+  blockEffect:
+    "A blocked account can’t message or hire you, and you won’t see each other in search or feeds. They aren’t told.",
+  blocked: "{{name}} is blocked",
+  unblocked: "{{name}} is unblocked",
+  blockedUsers: "Blocked accounts",
+  noBlockedUsersTitle: "Nobody is blocked",
+  noBlockedUsersMessage: "To block someone, open the menu in their chat or on their profile.",
+  reportTitles: {
+    profile: "Report account",
+    message: "Report message",
+    job: "Report job",
+    listing: "Report listing",
+    post: "Report post",
+    comment: "Report comment",
+    review: "Report review",
+    listing_review: "Report review",
+  },
+  reportPrivacy: "The Lamha team gets a copy of what you report. The other person won’t know who sent it.",
+  reason: "What is wrong?",
+  reasons: {
+    scam: "Scam or fraud",
+    harassment: "Abuse or threats",
+    inappropriate: "Indecent content",
+    stolen_work: "Stolen work or gear",
+    spam: "Spam",
+    other: "Something else",
+  },
+  details: "What happened",
+  alsoBlock: "Also block this account",
+  sendReport: "Send report",
+  reportSent: "Report sent. Thank you.",
+  errors: {
+    own_content: "You can’t report something of your own.",
+  },
+};

@@ -1,0 +1,52 @@
+//! Copies what a report is about.
+
+use sqlx::PgPool;
+use uuid::Uuid;
+
+use super::types::ReportTargetType;
+
+pub struct TargetCopy {
+    pub author_id: Uuid,
+    pub text: String,
+    pub media_ids: Vec<Uuid>,
+}
+
+/// Returns `None` if the target does not exist, or is a message in another user's thread.
+pub async fn copy_target(
+    pool: &PgPool,
+    reporter_id: Uuid,
+    target_type: ReportTargetType,
+    id: Uuid,
+) -> sqlx::Result<Option<TargetCopy>> {
+    match target_type {
+        ReportTargetType::Profile => copy_profile(pool, id).await,
+        ReportTargetType::Message => copy_message(pool, reporter_id, id).await,
+        _ => Ok(None),
+    }
+}
+
+async fn copy_profile(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT id AS author_id, concat_ws(E'\n', name, nullif(bio, '')) AS "text!",
+                  array_remove(logo_id || ARRAY(SELECT media_id FROM portfolio_items WHERE user_id = $1
+                                                ORDER BY created_at DESC), NULL) AS "media_ids!"
+           FROM users WHERE id = $1 AND deleted_at IS NULL"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn copy_message(pool: &PgPool, reporter_id: Uuid, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT sender_id AS author_id, text, array_remove(ARRAY[photo_id], NULL) AS "media_ids!"
+           FROM messages JOIN threads ON threads.id = thread_id
+           WHERE messages.id = $2 AND $1 IN (first_user_id, second_user_id)"#,
+        reporter_id,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
