@@ -8,6 +8,7 @@ import { LocalReminderScheduler } from "@/components/projects/LocalReminderSched
 import { useAccount } from "@/hooks/useAccount";
 import { useAuth } from "@/stores/auth";
 import { useConnection } from "@/stores/connection";
+import { startChat } from "@/sync/chat/runtime";
 import { useOutboxCounts } from "@/sync/hooks";
 import { loadLogoDataUri } from "@/sync/logo";
 import { startSync } from "@/sync/runtime";
@@ -21,12 +22,13 @@ function refreshServerQueries(): void {
 export function SignedInRuntime({ children }: { children: ReactNode }): ReactNode {
   const token = useAuth((state) => state.session?.token);
   const isOnline = useConnection((state) => state.isOnline);
-  const { logoId } = useAccount();
+  const { id: userId, logoId } = useAccount();
   const { pendingCount } = useOutboxCounts();
 
   useAccountRefresh();
   usePreferenceSync();
   useEffect(() => (token ? startSync(token) : undefined), [token]);
+  useEffect(() => startChat(userId), [userId]);
   useEffect(() => subscribeToEvent("notification:new", refreshServerQueries), []);
   useEffect(() => {
     let connectionCount = 0;

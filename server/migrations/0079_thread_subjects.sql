@@ -11,4 +11,12 @@ CREATE TYPE thread_subject AS (
 -- The card of the job or listing that a thread is about; NULL if there is none or it is deleted.
 CREATE FUNCTION find_thread_subject(job_id uuid, listing_id uuid) RETURNS thread_subject
 LANGUAGE sql STABLE PARALLEL SAFE
-RETURN NULL::thread_subject;
+RETURN CASE
+    WHEN listing_id IS NOT NULL THEN (
+        SELECT ROW(
+            'listing', id, seller_id, title, price, currency,
+            (SELECT media_id FROM listing_photos WHERE listing_photos.listing_id = listings.id ORDER BY position LIMIT 1)
+        )::thread_subject
+        FROM listings WHERE id = listing_id
+    )
+END;

@@ -29,7 +29,11 @@ pub enum ServerEvent {
     MessageNew { message: Box<Message> },
     /// The member `userId` has read the thread up to `sequence`.
     #[serde(rename = "thread:read", rename_all = "camelCase")]
-    ThreadRead { thread_id: Uuid, user_id: Uuid, sequence: i64 },
+    ThreadRead {
+        thread_id: Uuid,
+        user_id: Uuid,
+        sequence: i64,
+    },
     /// The last frame from the device was refused.
     #[serde(rename = "error")]
     Error { code: FrameError },

@@ -80,7 +80,11 @@ impl Hub {
         self.lock_sockets().clear();
     }
 
-    fn retain_sockets(&self, user_id: Uuid, should_keep: impl Fn(SocketId, &mpsc::Sender<SocketCommand>) -> bool) {
+    fn retain_sockets(
+        &self,
+        user_id: Uuid,
+        should_keep: impl Fn(SocketId, &mpsc::Sender<SocketCommand>) -> bool,
+    ) {
         let mut sockets = self.lock_sockets();
         let Some(user_sockets) = sockets.get_mut(&user_id) else {
             return;

@@ -62,11 +62,16 @@ impl Realtime {
     /// Sends `message:new` to both members' sockets, except `origin`. Call it only after the commit.
     pub fn publish_message(&self, message: &Message, recipient_id: Uuid, origin: Option<SocketId>) {
         let member_ids = [recipient_id, message.sender_id];
-        let event = ServerEvent::MessageNew { message: Box::new(message.clone()) };
+        let event = ServerEvent::MessageNew {
+            message: Box::new(message.clone()),
+        };
         for user_id in member_ids {
             self.hub.send_event_except(user_id, &event, origin);
         }
-        self.relay(RelayMessage::ChatMessage { message_id: message.id, member_ids });
+        self.relay(RelayMessage::ChatMessage {
+            message_id: message.id,
+            member_ids,
+        });
     }
 
     /// Whether the user has a socket in this process.

@@ -115,7 +115,10 @@ async fn deliver_batch(pool: &PgPool, hub: &Hub, process_id: Uuid, payload: &str
     for message in messages {
         match message {
             RelayMessage::Event { user_id, event } => hub.send_event(user_id, &event),
-            RelayMessage::ChatMessage { message_id, member_ids } => {
+            RelayMessage::ChatMessage {
+                message_id,
+                member_ids,
+            } => {
                 if member_ids.iter().any(|&user_id| hub.is_connected(user_id)) {
                     members_by_message.insert(message_id, member_ids);
                 }
@@ -133,7 +136,9 @@ async fn deliver_chat_messages(pool: &PgPool, hub: &Hub, members_by_message: Has
         Ok(messages) => {
             for message in messages {
                 let member_ids = members_by_message[&message.id];
-                let event = ServerEvent::MessageNew { message: Box::new(message) };
+                let event = ServerEvent::MessageNew {
+                    message: Box::new(message),
+                };
                 for user_id in member_ids {
                     hub.send_event(user_id, &event);
                 }

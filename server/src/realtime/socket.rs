@@ -135,17 +135,24 @@ impl Connection {
             ClientEvent::Ping => self.send_event(&ServerEvent::Pong).await,
             // Boxed, so that an idle socket's task does not reserve memory for the queries.
             ClientEvent::MessageSend(input) => Box::pin(self.send_message(input)).await,
-            ClientEvent::ThreadRead { thread_id, sequence } => Box::pin(self.mark_read(thread_id, sequence)).await,
+            ClientEvent::ThreadRead { thread_id, sequence } => {
+                Box::pin(self.mark_read(thread_id, sequence)).await
+            }
         }
     }
 
     async fn send_message(&mut self, input: NewMessage) -> Flow {
         let (id, origin) = (input.id, Some(self.subscription.socket_id));
         let event = match chat::service::send_message(&self.state, self.user_id, input, origin).await {
-            Ok(message) => ServerEvent::MessageAck { message: Box::new(message) },
+            Ok(message) => ServerEvent::MessageAck {
+                message: Box::new(message),
+            },
             Err(error) => {
                 let mut body = error.into_body();
-                let code = body.fields.pop().map_or_else(|| body.code.to_owned(), |field| field.code);
+                let code = body
+                    .fields
+                    .pop()
+                    .map_or_else(|| body.code.to_owned(), |field| field.code);
                 ServerEvent::MessageRejected { id, code }
             }
         };

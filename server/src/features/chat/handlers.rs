@@ -25,8 +25,14 @@ pub async fn list_threads(
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<Thread>>> {
     let pattern = filter.search.as_deref().map(build_contains_pattern);
-    let keys =
-        threads::list_thread_keys(&state.pool, user.id, pattern, page.decode_cursor()?, page.get_fetch_limit()).await?;
+    let keys = threads::list_thread_keys(
+        &state.pool,
+        user.id,
+        pattern,
+        page.decode_cursor()?,
+        page.get_fetch_limit(),
+    )
+    .await?;
     let id_page = page.build_page(keys, |&key| key).map(|(_, id)| id);
     Ok(Json(Page {
         items: threads::load_threads(&state.pool, user.id, &id_page.items).await?,
@@ -79,7 +85,9 @@ pub async fn list_messages(
 
     // Sequences have no gaps, so a page is a range of them and costs the same in a thread of any length.
     let limit = range.limit.unwrap_or(DEFAULT_PAGE_SIZE);
-    let newest = range.before.map_or(last_sequence, |before| before.clamp(1, last_sequence + 1) - 1);
+    let newest = range
+        .before
+        .map_or(last_sequence, |before| before.clamp(1, last_sequence + 1) - 1);
     let after = range.after.unwrap_or(newest - limit).clamp(0, last_sequence);
     let items = messages::list_messages(&state.pool, id, after + 1, newest.min(after + limit)).await?;
     Ok(Json(MessagePage { items, last_sequence }))

@@ -15,7 +15,9 @@ use crate::{
     error::{ApiError, ApiResult},
     features::{
         media::{self, types::MediaPurpose},
-        notifications::{NewNotification, NotificationCategory, NotificationTarget, service::deliver_notification},
+        notifications::{
+            NewNotification, NotificationCategory, NotificationTarget, service::deliver_notification,
+        },
         profiles::queries::find_visible_user,
     },
     http::validation::validate_input,
@@ -57,7 +59,10 @@ pub async fn send_message(
     input.text = clean_text(&input.text);
     validate_input(&input)?;
     match store_message(state, sender_id, &input).await {
-        Ok(Some(InsertedMessage { message, recipient_id })) => {
+        Ok(Some(InsertedMessage {
+            message,
+            recipient_id,
+        })) => {
             state.realtime.publish_message(&message, recipient_id, origin);
             if !state.realtime.is_connected(recipient_id) && state.adapters.push_sender.is_some() {
                 tokio::spawn(push_message(state.clone(), message.clone(), recipient_id));
@@ -98,14 +103,27 @@ async fn check_subject(state: &AppState, user_id: Uuid, input: &ThreadInput) -> 
 }
 
 /// A text costs one statement. Only a photo needs a transaction, to share it with the recipient.
-async fn store_message(state: &AppState, sender_id: Uuid, input: &NewMessage) -> ApiResult<Option<InsertedMessage>> {
+async fn store_message(
+    state: &AppState,
+    sender_id: Uuid,
+    input: &NewMessage,
+) -> ApiResult<Option<InsertedMessage>> {
     let (flag_reason, now) = (find_flag_reason(&input.text), state.now());
     let Some(photo_id) = input.photo_id else {
         return Ok(messages::insert_message(&state.pool, sender_id, input, flag_reason, now).await?);
     };
     let mut transaction = state.pool.begin().await?;
-    media::service::attach_media(&mut *transaction, sender_id, MediaPurpose::Chat, &[photo_id], "photoId").await?;
-    let Some(inserted) = messages::insert_message(&mut *transaction, sender_id, input, flag_reason, now).await? else {
+    media::service::attach_media(
+        &mut *transaction,
+        sender_id,
+        MediaPurpose::Chat,
+        &[photo_id],
+        "photoId",
+    )
+    .await?;
+    let Some(inserted) =
+        messages::insert_message(&mut *transaction, sender_id, input, flag_reason, now).await?
+    else {
         return Ok(None);
     };
     media::service::grant_read_access(&mut *transaction, photo_id, &[inserted.recipient_id]).await?;
@@ -137,10 +155,15 @@ async fn push_message(state: AppState, message: Message, recipient_id: Uuid) {
         (false, true) => "chat.photo",
         (false, false) => "chat.message",
     };
-    let target = NotificationTarget::Thread { id: message.thread_id };
+    let target = NotificationTarget::Thread {
+        id: message.thread_id,
+    };
     let notification = NewNotification::new(NotificationCategory::Messages, kind, target)
         .with_text("name", sender.name)
-        .with_text("text", message.text.chars().take(PUSH_PREVIEW_LENGTH).collect::<String>())
+        .with_text(
+            "text",
+            message.text.chars().take(PUSH_PREVIEW_LENGTH).collect::<String>(),
+        )
         .without_listing();
     deliver_notification(&state, recipient_id, notification);
 }

@@ -17,7 +17,13 @@ pub async fn list_blocked_users(
     user: AuthenticatedUser,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<BlockedUser>>> {
-    let rows = queries::list_blocked_users(&state.pool, user.id, page.decode_cursor()?, page.get_fetch_limit()).await?;
+    let rows = queries::list_blocked_users(
+        &state.pool,
+        user.id,
+        page.decode_cursor()?,
+        page.get_fetch_limit(),
+    )
+    .await?;
     Ok(Json(page.build_page(rows, |row| (row.blocked_at, row.user.id))))
 }
 
@@ -28,7 +34,9 @@ pub async fn block_user(
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     let is_blocked = queries::insert_block(&state.pool, user.id, id, state.now()).await?;
-    is_blocked.then_some(StatusCode::NO_CONTENT).ok_or(ApiError::NotFound)
+    is_blocked
+        .then_some(StatusCode::NO_CONTENT)
+        .ok_or(ApiError::NotFound)
 }
 
 #[utoipa::path(delete, path = "/me/blocks/{id}", responses((status = NO_CONTENT)))]

@@ -21,5 +21,9 @@ pub fn router() -> OpenApiRouter<AppState> {
 }
 
 pub fn list_scheduled_tasks() -> Vec<ScheduledTask> {
-    vec![ScheduledTask::new("delete_expired_reports", EVERY_HOUR, service::delete_expired_reports)]
+    vec![ScheduledTask::new(
+        "delete_expired_reports",
+        EVERY_HOUR,
+        service::delete_expired_reports,
+    )]
 }

@@ -50,10 +50,18 @@ pub async fn insert_block(
     Ok(result.rows_affected() > 0)
 }
 
-pub async fn delete_block(executor: impl PgExecutor<'_>, blocker_id: Uuid, blocked_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2", blocker_id, blocked_id)
-        .execute(executor)
-        .await?;
+pub async fn delete_block(
+    executor: impl PgExecutor<'_>,
+    blocker_id: Uuid,
+    blocked_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2",
+        blocker_id,
+        blocked_id
+    )
+    .execute(executor)
+    .await?;
     Ok(())
 }
 

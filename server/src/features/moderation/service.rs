@@ -29,7 +29,15 @@ pub async fn create_report(state: &AppState, reporter_id: Uuid, input: &ReportIn
     let thumbnails = read_thumbnails(state, &copy.media_ids).await?;
 
     let mut transaction = state.pool.begin().await?;
-    queries::insert_report(&mut *transaction, reporter_id, input, &copy, &thumbnails, state.now()).await?;
+    queries::insert_report(
+        &mut *transaction,
+        reporter_id,
+        input,
+        &copy,
+        &thumbnails,
+        state.now(),
+    )
+    .await?;
     if input.blocks_author {
         queries::insert_block(&mut *transaction, reporter_id, copy.author_id, state.now()).await?;
     }

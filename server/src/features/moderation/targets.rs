@@ -21,6 +21,10 @@ pub async fn copy_target(
     match target_type {
         ReportTargetType::Profile => copy_profile(pool, id).await,
         ReportTargetType::Message => copy_message(pool, reporter_id, id).await,
+        ReportTargetType::Listing => copy_listing(pool, id).await,
+        ReportTargetType::Post => copy_post(pool, id).await,
+        ReportTargetType::Comment => copy_comment(pool, id).await,
+        ReportTargetType::ListingReview => copy_listing_review(pool, id).await,
         _ => Ok(None),
     }
 }
@@ -45,6 +49,53 @@ async fn copy_message(pool: &PgPool, reporter_id: Uuid, id: Uuid) -> sqlx::Resul
            FROM messages JOIN threads ON threads.id = thread_id
            WHERE messages.id = $2 AND $1 IN (first_user_id, second_user_id)"#,
         reporter_id,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn copy_listing(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT seller_id AS author_id,
+                  concat_ws(E'\n', title, price || ' ' || currency, nullif(description, ''), preview_url) AS "text!",
+                  ARRAY(SELECT media_id FROM listing_photos WHERE listing_id = $1 ORDER BY position) AS "media_ids!"
+           FROM listings WHERE id = $1"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn copy_post(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT author_id, text,
+                  ARRAY(SELECT media_id FROM post_photos WHERE post_id = $1 ORDER BY position) AS "media_ids!"
+           FROM posts WHERE id = $1"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn copy_comment(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT author_id, text, ARRAY[]::uuid[] AS "media_ids!" FROM post_comments WHERE id = $1"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn copy_listing_review(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT author_id, concat_ws(E'\n', listing_title, stars || '/5', text) AS "text!",
+                  ARRAY[]::uuid[] AS "media_ids!"
+           FROM listing_reviews WHERE id = $1"#,
         id,
     )
     .fetch_optional(pool)

@@ -161,7 +161,10 @@ pub async fn advance_read_sequence(
 }
 
 /// Returns the user who posted the job or the listing.
-pub async fn find_subject_owner_id(executor: impl PgExecutor<'_>, input: &ThreadInput) -> sqlx::Result<Option<Uuid>> {
+pub async fn find_subject_owner_id(
+    executor: impl PgExecutor<'_>,
+    input: &ThreadInput,
+) -> sqlx::Result<Option<Uuid>> {
     sqlx::query_scalar!(
         "SELECT (find_thread_subject($1, $2)).owner_id",
         input.job_id,

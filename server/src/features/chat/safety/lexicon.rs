@@ -78,7 +78,8 @@ fn tag_unlisted_word(word: &str, following_words: &[String]) -> Concept {
         return Concept::Other;
     };
     let is_thousands = following_words.first().is_some_and(|next| next == "k");
-    let is_count = find_longest_term(following_words).is_some_and(|term| term.concept == Concept::NonMonetary);
+    let is_count =
+        find_longest_term(following_words).is_some_and(|term| term.concept == Concept::NonMonetary);
     match number {
         _ if is_count => Concept::Other,
         _ if is_thousands => Concept::Money,
@@ -99,7 +100,8 @@ mod tests {
             .flat_map(|terms| {
                 terms.iter().filter(|term| {
                     terms.iter().any(|other| {
-                        (&other.words, other.is_stem) == (&term.words, term.is_stem) && other.concept != term.concept
+                        (&other.words, other.is_stem) == (&term.words, term.is_stem)
+                            && other.concept != term.concept
                     })
                 })
             })

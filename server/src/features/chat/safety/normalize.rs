@@ -60,13 +60,21 @@ fn fold_spelling(text: &str) -> String {
         .collect();
     SPELLING_VARIANTS
         .iter()
-        .fold(folded, |text, (variant, replacement)| text.replace(variant, replacement))
+        .fold(folded, |text, (variant, replacement)| {
+            text.replace(variant, replacement)
+        })
 }
 
 fn fold_character(character: char) -> Option<char> {
     match character {
         // Apostrophes, Latin accents, Arabic vowel marks, tatweel, nukta and invisible characters.
-        '\'' | '’' | '\u{0300}'..='\u{036F}' | '\u{064B}'..='\u{065F}' | '\u{0670}' | '\u{0640}' | '\u{093C}' => None,
+        '\''
+        | '’'
+        | '\u{0300}'..='\u{036F}'
+        | '\u{064B}'..='\u{065F}'
+        | '\u{0670}'
+        | '\u{0640}'
+        | '\u{093C}' => None,
         '\u{00AD}' | '\u{200B}'..='\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{2060}'..='\u{2069}' => None,
         // Letters that an Arabic keyboard types in place of the Urdu ones.
         'ي' | 'ى' => Some('ی'),
@@ -90,7 +98,10 @@ mod tests {
 
     #[test]
     fn unifies_romanised_spellings() {
-        assert_eq!(split_words("Bayaana RAQAM tasdeeq"), split_words("bayana rakam tasdik"));
+        assert_eq!(
+            split_words("Bayaana RAQAM tasdeeq"),
+            split_words("bayana rakam tasdik")
+        );
     }
 
     #[test]

@@ -41,14 +41,18 @@ fn asks_for_advance(clause: &[Concept], message: &[Concept]) -> bool {
     if qualifies_another_noun || is_negated(clause, index) {
         return false;
     }
-    let is_implied_request = names_money || contains_any(clause, &[Precondition, Negation]) || message.contains(&Pay);
+    let is_implied_request =
+        names_money || contains_any(clause, &[Precondition, Negation]) || message.contains(&Pay);
     contains_any(clause, &[Send, Need, Condition])
         || (is_implied_request && !contains_any(clause, &[Statement, Arrived]))
 }
 
 /// "Pay first", "send 2000 to hold the date", "transfer it and I will courier the lens".
 fn asks_for_money_before_work(clause: &[Concept], message: &[Concept]) -> bool {
-    let Some(index) = clause.iter().position(|concept| [Money, Payment, Pay].contains(concept)) else {
+    let Some(index) = clause
+        .iter()
+        .position(|concept| [Money, Payment, Pay].contains(concept))
+    else {
         return false;
     };
     if !contains_any(clause, &[Pay, Send, Need]) || clause.contains(&Statement) || is_negated(clause, index) {
@@ -64,9 +68,14 @@ fn asks_for_money_before_work(clause: &[Concept], message: &[Concept]) -> bool {
 
 /// Two negations cancel each other: "no booking without an advance".
 fn is_negated(clause: &[Concept], index: usize) -> bool {
-    let mut negations = clause.iter().enumerate().filter(|&(_, &concept)| concept == Negation);
+    let mut negations = clause
+        .iter()
+        .enumerate()
+        .filter(|&(_, &concept)| concept == Negation);
     match (negations.next(), negations.next()) {
-        (Some((position, _)), None) => position.abs_diff(index) <= NEGATION_DISTANCE && !clause.contains(&Condition),
+        (Some((position, _)), None) => {
+            position.abs_diff(index) <= NEGATION_DISTANCE && !clause.contains(&Condition)
+        }
         _ => false,
     }
 }

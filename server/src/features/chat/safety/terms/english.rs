@@ -10,10 +10,7 @@ pub const TERMS: Table = &[
          second half, first half, file transfer, we transfer, data transfer, pay attention, pay a visit,
          cash on delivery, give me a call, let me know, what time, as before, like before",
     ),
-    (
-        Boundary,
-        "then, but, rest, remaining, balance, because",
-    ),
+    (Boundary, "then, but, rest, remaining, balance, because"),
     (
         Send,
         "send, snd, share, give, gimme, forward, fwd, provide, submit, put, arrange, make, clear, release,
@@ -60,10 +57,7 @@ pub const TERMS: Table = &[
          blocking amount, insurance fee*, insurance charge*, clearance fee*, customs fee*, gate pass fee*,
          card fee*, audition fee*, signing amount",
     ),
-    (
-        InAdvance,
-        "in advance, in adv, beforehand, ahead of time",
-    ),
+    (InAdvance, "in advance, in adv, beforehand, ahead of time"),
     (
         Precondition,
         "first, 1 st, before, prior to, only then, then only, to reserve, to hold, to block, to lock,
@@ -76,10 +70,7 @@ pub const TERMS: Table = &[
         Shipping,
         "courier, ship, shipping, dispatch, parcel, delivery charge*, delivery fee*",
     ),
-    (
-        Payment,
-        "payment, payments, paymnt, pymt, paymet, pement",
-    ),
+    (Payment, "payment, payments, paymnt, pymt, paymet, pement"),
     (
         Pay,
         "pay, transfer, trnsfr, deposit, remit, wire, gpay, google pay, phonepe, phone pe kar*, paytm,
@@ -112,14 +103,8 @@ pub const TERMS: Table = &[
          security code, secret code, sms code, confirmation code, authentication code, auth code,
          activation code, whatsapp code, reset code, 2 fa, verification number, verification pin",
     ),
-    (
-        Code,
-        "code, codes, passcode",
-    ),
-    (
-        AmbiguousSecret,
-        "pin, password, pasword, pwd",
-    ),
+    (Code, "code, codes, passcode"),
+    (AmbiguousSecret, "pin, password, pasword, pwd"),
     (
         HarmlessQualifier,
         "dress, post, postal, zip, pin code, pincode, area, country, std, dialling, city, colour, color,
@@ -129,14 +114,8 @@ pub const TERMS: Table = &[
          tracking, source, html, embed, website, conduct, map, maps, venue, licence, license, preset,
          flight, pnr",
     ),
-    (
-        CodeLength,
-        "four, five, six, seven, eight",
-    ),
-    (
-        Digits,
-        "digit, digits, dgt, numbers",
-    ),
+    (CodeLength, "four, five, six, seven, eight"),
+    (Digits, "digit, digits, dgt, numbers"),
     (
         Account,
         "bank, account, acc, login, log in, atm, card, wallet, gmail, email, instagram, insta, facebook",

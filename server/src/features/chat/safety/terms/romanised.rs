@@ -66,18 +66,9 @@ pub const TERMS: Table = &[
          booking ke liye, booking k liye, job ke liye, job k liye, registration ke liye,
          registration k liye, rakh lunga, rok lunga, pakki hogi, pakki ho jayegi",
     ),
-    (
-        Shipping,
-        "tcs, kuriyar, bilty",
-    ),
-    (
-        Payment,
-        "adaigi, adayegi, adaegi, bhugtan, bhugtaan",
-    ),
-    (
-        Pay,
-        "ada, jama",
-    ),
+    (Shipping, "tcs, kuriyar, bilty"),
+    (Payment, "adaigi, adayegi, adaegi, bhugtan, bhugtaan"),
+    (Pay, "ada, jama"),
     (
         Money,
         "paise, paisa, paisay, pese, pesay, paisy, paison, raqam, rashi, rupay, rupaye, rupye, rupe,
@@ -97,22 +88,13 @@ pub const TERMS: Table = &[
         Credential,
         "khufia code, gupt code, atm ka pin, card ka pin, card ke peeche",
     ),
-    (
-        Code,
-        "kod, koad",
-    ),
+    (Code, "kod, koad"),
     (
         HarmlessQualifier,
         "rang, darwaz*, darwaj*, taala, taale, ilaqe, ilake, daak, kapr*, kapd*",
     ),
-    (
-        CodeLength,
-        "chaar, panch, chhe, chhah, chay, chey, saat, aath",
-    ),
-    (
-        Digits,
-        "hinds*, hindas*, ank, anko, ankon, adad, akshar",
-    ),
+    (CodeLength, "chaar, panch, chhe, chhah, chay, chey, saat, aath"),
+    (Digits, "hinds*, hindas*, ank, anko, ankon, adad, akshar"),
     (
         Sms,
         "jo message, jo msg, jo mesej, jo number, jo no, message me jo, msg me jo, message mein jo,
