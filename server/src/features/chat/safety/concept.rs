@@ -5,6 +5,10 @@ pub enum Concept {
     Other,
     /// Punctuation or a conjunction that ends a clause.
     Boundary,
+    /// "The rest", "baqi". It also ends a clause.
+    Remainder,
+    /// "After", "on delivery". A remainder paid afterwards implies a part paid before.
+    Afterwards,
 
     /// Asks the reader to hand something over: "send", "bhejo".
     Send,
@@ -12,7 +16,7 @@ pub enum Concept {
     Tell,
     /// "Need", "required", "chahiye".
     Need,
-    /// A verb of giving that is a report or a promise instead of a request: "paid", "bhej dunga".
+    /// A report, promise or enquiry instead of a request: "paid", "bhej dunga", "how much".
     Statement,
     Negation,
     /// Turns a negation into a demand: "unless", "warna".

@@ -2,6 +2,7 @@ use super::concept::Concept::{self, *};
 
 /// How many concepts away a negation still applies to a term: "I don't need any advance".
 const NEGATION_DISTANCE: usize = 4;
+const MONEY_CONCEPTS: [Concept; 3] = [Money, Payment, Pay];
 
 pub fn is_code_request(message: &[Concept]) -> bool {
     if message.contains(&OneTimeCode) {
@@ -36,26 +37,27 @@ fn asks_for_advance(clause: &[Concept], message: &[Concept]) -> bool {
     let Some(index) = clause.iter().position(|&concept| concept == Advance) else {
         return false;
     };
-    let names_money = contains_any(clause, &[Money, Payment, Pay]);
+    let names_money = contains_any(clause, &MONEY_CONCEPTS);
     let qualifies_another_noun = clause.get(index + 1) == Some(&NonMonetary) && !names_money;
     if qualifies_another_noun || is_negated(clause, index) {
         return false;
     }
     let is_implied_request =
-        names_money || contains_any(clause, &[Precondition, Negation]) || message.contains(&Pay);
-    contains_any(clause, &[Send, Need, Condition])
+        names_money || contains_any(clause, &[Need, Precondition, Negation]) || message.contains(&Pay);
+    contains_any(clause, &[Send, Condition])
         || (is_implied_request && !contains_any(clause, &[Statement, Arrived]))
 }
 
-/// "Pay first", "send 2000 to hold the date", "transfer it and I will courier the lens".
+/// "Money first", "send 2000 to hold the date", "transfer it and I will courier the lens".
 fn asks_for_money_before_work(clause: &[Concept], message: &[Concept]) -> bool {
-    let Some(index) = clause
-        .iter()
-        .position(|concept| [Money, Payment, Pay].contains(concept))
-    else {
+    let Some(index) = clause.iter().position(|concept| MONEY_CONCEPTS.contains(concept)) else {
         return false;
     };
-    if !contains_any(clause, &[Pay, Send, Need]) || clause.contains(&Statement) || is_negated(clause, index) {
+    let is_request = contains_any(clause, &[Pay, Send, Need])
+        || MONEY_CONCEPTS.iter().any(|&money| {
+            contains_pair(clause, money, Precondition) || contains_pair(clause, Precondition, money)
+        });
+    if !is_request || clause.contains(&Statement) || is_negated(clause, index) {
         return false;
     }
     // In "pehle photos bhejo", the precondition is about the photos.
@@ -63,7 +65,9 @@ fn asks_for_money_before_work(clause: &[Concept], message: &[Concept]) -> bool {
         [Precondition, InAdvance].contains(concept)
             && (position > index || clause.get(position + 1) != Some(&NonMonetary))
     });
-    is_before_work || message.contains(&Shipping)
+    let defers_remainder =
+        message.contains(&Remainder) && message.contains(&Afterwards) && !clause.contains(&Afterwards);
+    is_before_work || defers_remainder || message.contains(&Shipping)
 }
 
 /// Two negations cancel each other: "no booking without an advance".
@@ -81,7 +85,7 @@ fn is_negated(clause: &[Concept], index: usize) -> bool {
 }
 
 fn split_clauses(message: &[Concept]) -> impl Iterator<Item = &[Concept]> {
-    message.split(|&concept| concept == Boundary)
+    message.split(|concept| [Boundary, Remainder].contains(concept))
 }
 
 fn contains_any(concepts: &[Concept], candidates: &[Concept]) -> bool {

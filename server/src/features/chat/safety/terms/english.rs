@@ -10,7 +10,12 @@ pub const TERMS: Table = &[
          second half, first half, file transfer, we transfer, data transfer, pay attention, pay a visit,
          cash on delivery, give me a call, let me know, what time, as before, like before",
     ),
-    (Boundary, "then, but, rest, remaining, balance, because"),
+    (Boundary, "then, but, because"),
+    (Remainder, "rest, remaining, balance, other half"),
+    (
+        Afterwards,
+        "after, later, on delivery, on the day, at the venue, when you get",
+    ),
     (
         Send,
         "send, snd, share, give, gimme, forward, fwd, provide, submit, put, arrange, make, clear, release,
@@ -32,7 +37,7 @@ pub const TERMS: Table = &[
         "paid, sent, transferred, deposited, credited, refunded, returned, adjusted, deducted, cleared,
          will pay, ill pay, well pay, will send, ill send, will transfer, ill transfer, will give,
          ill give, will refund, will return, can pay you, i can pay, we pay, i pay, already, thanks for,
-         thank you for",
+         thank you for, how much",
     ),
     (
         Negation,

@@ -9,9 +9,11 @@ pub const TERMS: Table = &[
          pehle se, pahle se, pehle wala, pehle wali, pehle wale, pehle jaisa, aadha ghanta, aadhe ghante,
          aadha din",
     ),
+    (Boundary, "phir, fir, phr, lekin, magar, kyunki, kyunke"),
+    (Remainder, "baki, baqaya"),
     (
-        Boundary,
-        "phir, fir, phr, baki, baaqi, lekin, magar, kyunki, kyunke",
+        Afterwards,
+        "ke baad, k baad, baad me*, baad mai*, milne par, milne pe, delivery pe, delivery par",
     ),
     (
         Send,
@@ -37,7 +39,7 @@ pub const TERMS: Table = &[
          bhej dunga, bhej dungi, bhej denge, bhej doon ga, de dunga, de dungi, de denge, de doon ga,
          kar dunga, kr dunga, kar dungi, kar denge, bhejunga, bhej raha, bhej rahi, bhejta, bata diya,
          bataya, mil gaya, mil gya, mil gayi, mil gai, mil gaye, mil gae, ho gaya, ho gya, ho gayi,
-         ho chuki, ho chuka, milenge, milega, milegi, mil jayega, mil jayenge",
+         ho chuki, ho chuka, milenge, milega, milegi, mil jayega, mil jayenge, kitna, kitni, kitne",
     ),
     (
         Negation,
