@@ -44,7 +44,6 @@ async function waitUntilSettled({ page, getNetworkIdleTime }: CapturePhone, stat
 async function interceptApi({ context }: Phone, state: State): Promise<void> {
   const isApiUrl = (url: URL): boolean => url.port === new URL(getApiUrl()).port;
   await context.route(isApiUrl, async (route) => {
-    if (state === "offline") await route.abort("internetdisconnected");
     if (state === "error")
       await route.fulfill({ status: 503, headers: { "Access-Control-Allow-Origin": "*" } });
   });
@@ -57,10 +56,10 @@ async function showRoute(
 ): Promise<void> {
   const { route, params } = definition;
   const resolvedParams = typeof params === "function" ? await params(phone) : params;
-  if (state) await interceptApi(phone, state);
+  if (state && state !== "offline") await interceptApi(phone, state);
   if (phone.page.url() === "about:blank") await launchApp(phone);
   if (state === "offline") {
-    // A phone has its fonts and SQLite installed, but the preview downloads them.
+    // The phone has synced before it loses its connection, and the preview has downloaded its fonts and SQLite.
     await waitUntilSettled(phone);
     await phone.context.setOffline(true);
   }
