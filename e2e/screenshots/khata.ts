@@ -63,7 +63,7 @@ export const screenshots: ScreenshotDefinition[] = [
   { name: "empty", route: "Khata", account: createStudio },
   { name: "ledger-empty", route: "ClientForm", account: createStudio, steps: addClient },
   {
-    name: "ledger-offline",
+    name: "ledger-unsynced",
     route: "ClientForm",
     account: createStudio,
     steps: async (phone) => {
