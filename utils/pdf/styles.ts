@@ -37,8 +37,12 @@ tr, .panel, .totals, .unbroken { break-inside: avoid; }
 .amount { font-size: 24pt; font-weight: 700; }
 .columns { display: flex; gap: 18pt; }
 .columns > * { flex: 1; }
+.tiles { display: flex; flex-wrap: wrap; gap: 8pt; }
+.tiles > * { flex: 1 1 22%; }
 .panel { padding: 12pt 14pt; border-radius: 10pt; background: ${colors.screen}; }
 .totals { width: 55%; margin-inline-start: auto; }
+.columns .totals { width: 100%; }
+.panel .totals td { padding-inline: 0; }
 .totals td { padding-block: 3pt; border: 0; }
 .totals .total td { padding-top: 6pt; border-top: 1pt solid ${colors.text}; font-size: 12pt; font-weight: 700; }
 `;

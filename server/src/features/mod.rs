@@ -19,6 +19,7 @@ pub mod hire_requests;
 pub mod jobs;
 pub mod khata;
 pub mod legal;
+pub mod links;
 pub mod market;
 pub mod media;
 pub mod moderation;

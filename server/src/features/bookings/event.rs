@@ -108,7 +108,7 @@ impl From<LocalTime> for String {
     }
 }
 
-fn validate_year(date: &NaiveDate, _context: &()) -> garde::Result {
+pub fn validate_year(date: &NaiveDate, _context: &()) -> garde::Result {
     if SUPPORTED_YEARS.contains(&date.year()) {
         Ok(())
     } else {

@@ -11,7 +11,7 @@ pub mod service;
 pub mod sync;
 pub mod types;
 
-pub use event::{Event, LocalTime, MAX_VENUE_LENGTH, Period};
+pub use event::{Event, LocalTime, MAX_VENUE_LENGTH, Period, validate_year};
 pub use types::{Booking, BookingSource, BookingStatus, CalendarEvent, NewBooking};
 use utoipa::OpenApi;
 use utoipa_axum::{router::OpenApiRouter, routes};

@@ -51,7 +51,7 @@ pub async fn add_event(
     Ok(())
 }
 
-pub(super) fn to_calendar_event<'a>(
+pub fn to_calendar_event<'a>(
     owner: &AuthenticatedUser,
     input: &'a NewProjectEvent,
 ) -> CalendarEvent<'a> {

@@ -3,7 +3,7 @@
 mod errors;
 pub mod events;
 mod handlers;
-mod queries;
+pub mod queries;
 pub mod service;
 pub mod sync;
 pub mod templates;

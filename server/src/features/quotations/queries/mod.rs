@@ -1,0 +1,3 @@
+pub mod read;
+pub mod status;
+pub mod write;

@@ -1,0 +1,1 @@
+{%- if let Some(error) = form.error %}<p class="field-error" id="error" role="alert">{{ error }}</p>{% endif -%}
