@@ -2,7 +2,7 @@ import type { WritableEntityDefinition } from "@/sync/types";
 import { computeTotals } from "@/utils/quotations/totals";
 
 /** What the server owns, as it stands before the first sync. */
-const UNSYNCED_STATE = {
+export const UNSYNCED_STATE = {
   number: null,
   revision: 1,
   status: "draft",
