@@ -76,3 +76,11 @@ END $$;
 
 CREATE TRIGGER listing_reviews_counted AFTER INSERT OR DELETE ON listing_reviews
 FOR EACH ROW EXECUTE FUNCTION update_seller_rating();
+
+-- Whether the author's listings, posts and comments are shown to the viewer.
+CREATE FUNCTION is_author_visible(author_id uuid, viewer_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
+BEGIN
+    RETURN EXISTS (SELECT FROM users WHERE id = author_id AND suspended_at IS NULL AND deleted_at IS NULL)
+        AND NOT is_blocked(author_id, viewer_id);
+END $$;
