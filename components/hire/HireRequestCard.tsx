@@ -36,7 +36,7 @@ export function HireRequestCard({
     <Card onPress={() => navigation.navigate("HireRequest", { hireRequestId: request.id })}>
       <Inline gap="md">
         <DateTile date={event.date} />
-        <Stack gap="none" isFlexible>
+        <Stack gap="xs" isFlexible>
           <UserName user={isSender ? request.recipient : request.sender} variant="heading" />
           <AppText variant="secondary" color="secondary" numberOfLines={1}>
             {event.name}

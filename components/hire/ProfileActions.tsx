@@ -7,6 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { Inline } from "@/components/layout/Stack";
 import { useAccount } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
+import { useBlockUser } from "@/hooks/useBlockUser";
 import { getApiUrl, getServices } from "@/services/registry";
 import { chooseAction } from "@/stores/dialog";
 import { showToast } from "@/stores/toast";
@@ -15,6 +16,7 @@ import { showToast } from "@/stores/toast";
 export function ProfileActions({ profile: { user, isSaved } }: { profile: PublicProfile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { blockUser } = useBlockUser();
   const setSaved = useSetCrewSaved(user.id);
   const isOwn = useAccount().id === user.id;
 
@@ -32,10 +34,12 @@ export function ProfileActions({ profile: { user, isSaved } }: { profile: Public
     const action = await chooseAction({
       title: user.name,
       actions: [
-        { value: "report", label: t("common.report"), icon: "flag" },
+        { value: "report", label: t("moderation.report"), icon: "flag" },
+        { value: "block", label: t("moderation.block"), icon: "ban", isDestructive: true },
       ],
     });
     if (action === "report") navigation.navigate("Report", { targetType: "profile", targetId: user.id });
+    if (action === "block" && (await blockUser(user))) navigation.goBack();
   });
 
   return (

@@ -19,7 +19,7 @@ const NO_VALUE = "–";
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
   return (
-    <Stack gap="none" accessible>
+    <Stack gap="xs" accessible>
       <AppText variant="price" align="center">
         {value}
       </AppText>

@@ -6,7 +6,7 @@ export const hire: typeof english = {
     freeCrew: "खाली क्रू",
     freeCrewHint: "देखें आपकी तारीख़ पर कौन खाली है",
     crewFor: "{{event}} के लिए क्रू",
-    eventDate: "इवेंट की तारीख़",
+    eventDate: "फ़ंक्शन की तारीख़",
     changeDate: "तारीख़ बदलें",
     byName: "नाम से खोजें",
     saved: "पसंदीदा",
@@ -84,7 +84,7 @@ export const hire: typeof english = {
     received: {
       label: "मिली हुई",
       emptyTitle: "अभी कोई रिक्वेस्ट नहीं",
-      emptyMessage: "जब कोई आपको किसी इवेंट के लिए बुलाएगा तो यहाँ दिखेगा।",
+      emptyMessage: "जब कोई आपको किसी फ़ंक्शन के लिए बुलाएगा तो यहाँ दिखेगा।",
     },
     sent: {
       label: "भेजी हुई",
@@ -156,7 +156,7 @@ export const hire: typeof english = {
     distant_date: "अगले दो साल के अंदर की तारीख़ चुनें।",
     invalid_radius: "5, 10, 25 या 50 किमी चुनें।",
     hire_self: "आप खुद को रिक्वेस्ट नहीं भेज सकते।",
-    hire_request_duplicate: "आप इस इवेंट के लिए उनसे पूछ चुके हैं। जवाब का इंतज़ार करें।",
+    hire_request_duplicate: "आप इस फ़ंक्शन के लिए उनसे पूछ चुके हैं। जवाब का इंतज़ार करें।",
     hire_request_expired: "तारीख़ निकल जाने से इस रिक्वेस्ट का समय खत्म हो गया है।",
     hire_request_closed: "इस रिक्वेस्ट का जवाब दिया जा चुका है या यह वापस ले ली गई है।",
     booking_not_reviewable: "रिव्यू सिर्फ़ किसी और के साथ पूरी हुई बुकिंग पर दिया जा सकता है।",

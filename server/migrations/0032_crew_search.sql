@@ -36,18 +36,22 @@ RETURN 2 * 6371008.8 * asin(sqrt(least(1,
 CREATE FUNCTION is_booked(user_id uuid, period_start timestamptz, period_end timestamptz) RETURNS boolean
 LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
 BEGIN
+    -- OFFSET 0 keeps the planner from choosing the index of everyone's confirmed bookings.
     RETURN EXISTS (
-        SELECT FROM bookings
-        WHERE crew_id = user_id AND status = 'confirmed' AND starts_at < period_end AND ends_at > period_start
-    ) OR EXISTS (
-        SELECT FROM bookings
-        WHERE owner_id = user_id AND status = 'confirmed' AND starts_at < period_end AND ends_at > period_start
+        SELECT FROM (
+            SELECT starts_at, status FROM bookings WHERE crew_id = user_id AND ends_at > period_start
+            UNION ALL
+            SELECT starts_at, status FROM bookings WHERE owner_id = user_id AND ends_at > period_start
+            OFFSET 0
+        ) entry
+        WHERE status = 'confirmed' AND starts_at < period_end
     );
 END $$;
 
 -- Returns up to row_limit freelancers after after_id, in (distance, id) order. A NULL filter matches everyone.
--- It searches ever wider rings until the page is full. In each ring it lists the occupied grid cells and reads
--- the nearest cells in id order, so it never sorts the thousands who can share a city's centre.
+-- The origin must be rounded like stored locations, which form a grid. The search reads the origin's cell, then
+-- ever wider rings until the page is full. In each ring it lists the occupied cells and reads the nearest in id
+-- order, so it never sorts the thousands who can share a city's centre. The planner settings keep those orders.
 CREATE FUNCTION search_crew(
     viewer_id uuid, origin_lat float8, origin_lng float8, search_country text,
     radius_m integer, search_city_id text, role_bit integer, name_pattern text, allowed_ids uuid[],
@@ -62,10 +66,14 @@ DECLARE
     max_ring_radius_m CONSTANT integer := coalesce(radius_m, 50000);
     listed_day CONSTANT date := coalesce(free_day, 'infinity');
     role_bits CONSTANT integer := coalesce(role_bit, -1);
+    hidden_ids CONSTANT uuid[] := viewer_id || ARRAY(
+        SELECT blocked_id FROM blocks WHERE blocker_id = viewer_id
+        UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = viewer_id
+    );
     after_distance_m integer := -1;
     inner_radius_m integer;
     outer_radius_m integer;
-    step_m integer := 500;
+    step_m integer := 0;
     -- Without radius_m, a last step reads the city's crew who are based beyond the widest ring.
     is_beyond_rings boolean;
     lat_delta float8;
@@ -82,7 +90,7 @@ BEGIN
     WHILE row_limit > 0 LOOP
         is_beyond_rings := inner_radius_m >= max_ring_radius_m;
         EXIT WHEN is_beyond_rings AND radius_m IS NOT NULL;
-        outer_radius_m := least(max_ring_radius_m, after_distance_m + step_m);
+        outer_radius_m := least(max_ring_radius_m, greatest(after_distance_m, 0) + step_m);
         -- The extra metre covers the rounding of distances.
         lat_delta := degrees((outer_radius_m + 1) / earth_radius_m);
         lng_delta := degrees(asin(least(1, sin(radians(lat_delta)) / cos(radians(origin_lat)))));
@@ -90,6 +98,8 @@ BEGIN
         -- OFFSET 0 fixes the join order, and keeps the per-user checks above the index scans.
         RETURN QUERY
         WITH occupied_cells AS (
+            SELECT origin_lat AS lat, origin_lng AS lng WHERE outer_radius_m = 0
+            UNION ALL
             SELECT cell.lat, cell.lng
             FROM generate_series(floor((origin_lat - lat_delta) * 50)::int, floor((origin_lat + lat_delta) * 50)::int) band,
             LATERAL (
@@ -100,7 +110,7 @@ BEGIN
                   AND (search_city_id IS NULL OR city_id = search_city_id)
                   AND (allowed_ids IS NULL OR id = ANY (allowed_ids))
             ) cell
-            WHERE NOT is_beyond_rings
+            WHERE outer_radius_m > 0 AND NOT is_beyond_rings
             UNION ALL
             SELECT lat, lng FROM (
                 SELECT DISTINCT lng, lat FROM users
@@ -132,10 +142,9 @@ BEGIN
             ) candidate
             WHERE EXISTS (
                 SELECT FROM users
-                WHERE users.id = candidate.id AND users.id <> viewer_id AND role = 'freelancer'
+                WHERE users.id = candidate.id AND users.id <> ALL (hidden_ids) AND role = 'freelancer'
                   AND country = search_country AND suspended_at IS NULL AND deleted_at IS NULL
                   AND (name_pattern IS NULL OR name ILIKE name_pattern)
-                  AND NOT is_blocked(viewer_id, users.id)
                   AND (free_day IS NULL OR NOT is_booked(users.id, day_start, day_end))
                 OFFSET 0
             )
@@ -147,7 +156,7 @@ BEGIN
         EXIT WHEN is_beyond_rings;
         row_limit := row_limit - row_count;
         inner_radius_m := outer_radius_m;
-        step_m := step_m * 3;
+        step_m := greatest(step_m * 3, 1500);
     END LOOP;
 END $$;
 
