@@ -124,3 +124,32 @@ fn require_with_end_time(
         _ => Ok(()),
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use chrono_tz::{America::Toronto, Asia::Kolkata};
+
+    use super::*;
+
+    fn build_period(date: &str, start_time: &str, end_time: &str, time_zone: Tz) -> Period {
+        Period::from_local_times(date.parse().unwrap(), start_time.parse().unwrap(), end_time.parse().unwrap(), time_zone)
+    }
+
+    #[test]
+    fn whole_day_starts_at_local_midnight() {
+        let period = Period::from_local_day("2027-03-10".parse().unwrap(), Kolkata);
+        assert_eq!(period.starts_at.to_rfc3339(), "2027-03-09T18:30:00+00:00");
+    }
+
+    #[test]
+    fn whole_day_is_shorter_when_clocks_go_forward() {
+        let period = Period::from_local_day("2027-03-14".parse().unwrap(), Toronto);
+        assert_eq!(period.ends_at - period.starts_at, TimeDelta::hours(23));
+    }
+
+    #[test]
+    fn skipped_start_time_still_precedes_the_end() {
+        let period = build_period("2027-03-14", "02:30", "03:00", Toronto);
+        assert!(period.starts_at < period.ends_at);
+    }
+}

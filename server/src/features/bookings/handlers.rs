@@ -2,6 +2,7 @@ use axum::{extract::State, http::StatusCode};
 use uuid::Uuid;
 
 use super::{
+    Event,
     errors::{BOOKING_IN_PROJECT, BOOKING_NOT_CONFIRMED},
     queries, service,
     types::{
@@ -109,7 +110,7 @@ pub async fn complete_booking(
 async fn move_booking(
     transaction: &mut WriteTransaction,
     booking: &Booking,
-    event: &super::Event,
+    event: &Event,
     title: Option<&str>,
     save_anyway: bool,
 ) -> ApiResult<()> {

@@ -14,7 +14,7 @@ use super::{
 use crate::{
     domain::Money,
     error::{ApiError, ApiResult, ConstraintExt},
-    features::khata::{self, types::BookingFee},
+    features::{jobs, khata::{self, types::BookingFee}},
     state::AppState,
     write_transaction::WriteTransaction,
 };
@@ -52,6 +52,7 @@ pub async fn reschedule_event(
     title: Option<&str>,
 ) -> ApiResult<()> {
     let now = transaction.now();
+    jobs::booking_changes::update_event(transaction, owner_id, target).await?;
     for previous in lock_event_bookings(transaction, owner_id, target.id).await? {
         let is_manual = previous.source == BookingSource::Manual;
         if !is_manual && previous.status != BookingStatus::Confirmed {
@@ -132,7 +133,7 @@ pub async fn cancel_bookings(
     ids: &[Uuid],
     reason: &str,
 ) -> ApiResult<()> {
-    for booking in queries::lock_bookings(transaction, ids).await? {
+    for booking in lock_bookings(transaction, ids).await? {
         if booking.status == BookingStatus::Confirmed {
             store_cancellation(transaction, booking.id, user_id, reason).await?;
         }
@@ -173,10 +174,15 @@ pub async fn lock_booking(
     user_id: Uuid,
     booking_id: Uuid,
 ) -> ApiResult<Booking> {
-    let booking = queries::lock_bookings(transaction, &[booking_id]).await?.pop();
+    let booking = lock_bookings(transaction, &[booking_id]).await?.pop();
     booking
         .filter(|booking| booking.has_party(user_id))
         .ok_or(ApiError::NotFound)
+}
+
+async fn lock_bookings(transaction: &mut WriteTransaction, ids: &[Uuid]) -> sqlx::Result<Vec<Booking>> {
+    jobs::booking_changes::lock_jobs_of_bookings(transaction, ids).await?;
+    queries::lock_bookings(transaction, ids).await
 }
 
 async fn lock_event_bookings(
@@ -185,7 +191,7 @@ async fn lock_event_bookings(
     event_id: Uuid,
 ) -> ApiResult<Vec<Booking>> {
     let ids = queries::list_event_booking_ids(transaction, owner_id, event_id).await?;
-    let mut bookings = queries::lock_bookings(transaction, &ids).await?;
+    let mut bookings = lock_bookings(transaction, &ids).await?;
     // Another transaction can cancel one while this one waits for its lock.
     bookings.retain(|booking| booking.status != BookingStatus::Cancelled);
     Ok(bookings)
@@ -209,7 +215,7 @@ async fn store_cancellation(
     for recipient_id in booking.list_calendar_user_ids().filter(|&id| id != user_id) {
         notify_party(transaction, &booking, "bookings.cancelled", user_id, recipient_id).await?;
     }
-    Ok(())
+    jobs::booking_changes::release_opening(transaction, &booking, user_id).await
 }
 
 async fn store_completion(transaction: &mut WriteTransaction, booking_id: Uuid) -> ApiResult<()> {
