@@ -113,19 +113,34 @@ pub async fn seed(demo: &Demo) {
         for &(applicant, role, note, is_accepted) in job.applications {
             demo.fakes.clock.advance(TimeDelta::minutes(25));
             let id = Demo::build_id(&format!("application-{}-{}", job.title, applicant.key));
-            let package_id = (!note.is_empty()).then(|| Demo::build_id(&format!("{}-package-0", applicant.key)));
+            let package_id =
+                (!note.is_empty()).then(|| Demo::build_id(&format!("{}-package-0", applicant.key)));
             let body = json!({ "id": id, "role": role, "note": note, "packageId": package_id });
-            demo.sign_in(applicant).await.post_json(&format!("{path}/applications"), body).await;
+            demo.sign_in(applicant)
+                .await
+                .post_json(&format!("{path}/applications"), body)
+                .await;
             if is_accepted {
-                studio.post_json(&format!("/applications/{id}/accept"), json!({ "saveAnyway": true })).await;
+                studio
+                    .post_json(
+                        &format!("/applications/{id}/accept"),
+                        json!({ "saveAnyway": true }),
+                    )
+                    .await;
             }
         }
     }
 }
 
 fn build_job(demo: &Demo, job: &DemoJob) -> Value {
-    let events = job.events.iter().map(|&event| json!({ "event": build_event(demo, event) }));
-    let roles = job.roles.iter().map(|(role, headcount)| json!({ "role": role, "headcount": headcount }));
+    let events = job
+        .events
+        .iter()
+        .map(|&event| json!({ "event": build_event(demo, event) }));
+    let roles = job
+        .roles
+        .iter()
+        .map(|(role, headcount)| json!({ "role": role, "headcount": headcount }));
     json!({
         "title": job.title,
         "description": job.description,

@@ -132,7 +132,12 @@ mod tests {
     use super::*;
 
     fn build_period(date: &str, start_time: &str, end_time: &str, time_zone: Tz) -> Period {
-        Period::from_local_times(date.parse().unwrap(), start_time.parse().unwrap(), end_time.parse().unwrap(), time_zone)
+        Period::from_local_times(
+            date.parse().unwrap(),
+            start_time.parse().unwrap(),
+            end_time.parse().unwrap(),
+            time_zone,
+        )
     }
 
     #[test]

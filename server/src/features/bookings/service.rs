@@ -14,7 +14,10 @@ use super::{
 use crate::{
     domain::Money,
     error::{ApiError, ApiResult, ConstraintExt},
-    features::{jobs, khata::{self, types::BookingFee}},
+    features::{
+        jobs,
+        khata::{self, types::BookingFee},
+    },
     state::AppState,
     write_transaction::WriteTransaction,
 };

@@ -16,7 +16,11 @@ use crate::{
 };
 
 /// Copies an event's new details to the studio's jobs that list it.
-pub async fn update_event(transaction: &mut WriteTransaction, studio_id: Uuid, target: CalendarEvent<'_>) -> ApiResult<()> {
+pub async fn update_event(
+    transaction: &mut WriteTransaction,
+    studio_id: Uuid,
+    target: CalendarEvent<'_>,
+) -> ApiResult<()> {
     for job_id in queries::list_job_ids_with_event(transaction, studio_id, target.id).await? {
         let mut job = lock_own_job(transaction, studio_id, job_id).await?;
         for event in job.events.iter_mut().filter(|event| event.id == target.id) {
@@ -33,7 +37,8 @@ pub async fn release_opening(
     cancelled: &Booking,
     cancelled_by_id: Uuid,
 ) -> ApiResult<()> {
-    let (BookingSource::Job, Some(job_id), Some(crew_id)) = (cancelled.source, cancelled.source_id, cancelled.crew_id)
+    let (BookingSource::Job, Some(job_id), Some(crew_id)) =
+        (cancelled.source, cancelled.source_id, cancelled.crew_id)
     else {
         return Ok(());
     };
@@ -42,10 +47,17 @@ pub async fn release_opening(
     let Some(job) = job.filter(|job| job.status != JobStatus::Cancelled) else {
         return Ok(());
     };
-    if !queries::list_future_booking_ids(transaction, job_id, Some(crew_id), now).await?.is_empty() {
+    if !queries::list_future_booking_ids(transaction, job_id, Some(crew_id), now)
+        .await?
+        .is_empty()
+    {
         return Ok(());
     }
-    let status = if cancelled_by_id == crew_id { ApplicationStatus::Withdrawn } else { ApplicationStatus::Rejected };
+    let status = if cancelled_by_id == crew_id {
+        ApplicationStatus::Withdrawn
+    } else {
+        ApplicationStatus::Rejected
+    };
     applications::queries::update_status(transaction, job_id, crew_id, status).await?;
     applications::service::recount_openings(transaction, job).await
 }

@@ -14,5 +14,7 @@ pub const HEADCOUNT_BELOW_BOOKED: Refusal = Refusal::conflict(
 .on_field("roles");
 pub const ROLE_FILLED: Refusal = Refusal::conflict("role_filled", "the job has no opening for this role");
 pub const ALREADY_APPLIED: Refusal = Refusal::conflict("already_applied", "the user has applied to this job");
-pub const APPLICATION_NOT_PENDING: Refusal =
-    Refusal::conflict("application_not_pending", "the application is accepted, rejected or withdrawn");
+pub const APPLICATION_NOT_PENDING: Refusal = Refusal::conflict(
+    "application_not_pending",
+    "the application is accepted, rejected or withdrawn",
+);

@@ -25,7 +25,9 @@ pub async fn list_jobs(
     require_city(&filter.city_id)?;
     let (cursor, limit) = (page.decode_cursor()?, page.get_fetch_limit());
     let rows = lists::list_feed_jobs(&state.pool, user.id, &filter, state.now(), cursor, limit).await?;
-    Ok(Json(page.build_page(rows, |row| (row.job.created_at, row.job.id))))
+    Ok(Json(
+        page.build_page(rows, |row| (row.job.created_at, row.job.id)),
+    ))
 }
 
 #[utoipa::path(get, path = "/me/jobs", params(PageQuery), responses((status = OK, body = Page<PostedJob>)))]
@@ -34,8 +36,16 @@ pub async fn list_my_jobs(
     user: AuthenticatedUser,
     Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<PostedJob>>> {
-    let rows = lists::list_posted_jobs(&state.pool, user.id, page.decode_cursor()?, page.get_fetch_limit()).await?;
-    Ok(Json(page.build_page(rows, |row| (row.job.created_at, row.job.id))))
+    let rows = lists::list_posted_jobs(
+        &state.pool,
+        user.id,
+        page.decode_cursor()?,
+        page.get_fetch_limit(),
+    )
+    .await?;
+    Ok(Json(
+        page.build_page(rows, |row| (row.job.created_at, row.job.id)),
+    ))
 }
 
 #[utoipa::path(get, path = "/jobs/{id}", responses((status = OK, body = JobDetail)))]

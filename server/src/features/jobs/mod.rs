@@ -1,8 +1,8 @@
 //! Studios' job posts, the feed, and applications.
 
 pub mod applications;
-mod errors;
 pub mod booking_changes;
+mod errors;
 mod handlers;
 mod lists;
 mod queries;
@@ -29,5 +29,9 @@ pub fn router() -> OpenApiRouter<AppState> {
 }
 
 pub fn list_scheduled_tasks() -> Vec<ScheduledTask> {
-    vec![ScheduledTask::new("close_ended_jobs", EVERY_TEN_MINUTES, service::close_ended_jobs)]
+    vec![ScheduledTask::new(
+        "close_ended_jobs",
+        EVERY_TEN_MINUTES,
+        service::close_ended_jobs,
+    )]
 }

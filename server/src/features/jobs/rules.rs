@@ -25,7 +25,11 @@ impl JobEvent {
     }
 
     pub fn to_calendar_event(&self, time_zone: Tz) -> CalendarEvent<'_> {
-        CalendarEvent { id: self.id, event: &self.event, time_zone }
+        CalendarEvent {
+            id: self.id,
+            event: &self.event,
+            time_zone,
+        }
     }
 }
 
@@ -48,7 +52,10 @@ impl Job {
     }
 
     pub fn get_open_roles(&self) -> CrewRoles {
-        let open_roles = self.roles.iter().filter(|role| role.filled_count < role.headcount);
+        let open_roles = self
+            .roles
+            .iter()
+            .filter(|role| role.filled_count < role.headcount);
         open_roles.map(|role| role.role).collect()
     }
 
@@ -73,7 +80,11 @@ pub fn build_roles(inputs: &[JobRoleInput], previous_roles: &[JobRole]) -> ApiRe
         if roles.iter().any(|other| other.role == role) {
             return Err(ApiError::invalid_field("roles", "invalid"));
         }
-        roles.push(JobRole { role, headcount, filled_count: 0 });
+        roles.push(JobRole {
+            role,
+            headcount,
+            filled_count: 0,
+        });
     }
     for previous in previous_roles.iter().filter(|previous| previous.filled_count > 0) {
         let role = roles.iter_mut().find(|role| role.role == previous.role);
@@ -86,7 +97,10 @@ pub fn build_roles(inputs: &[JobRoleInput], previous_roles: &[JobRole]) -> ApiRe
 /// Booked crew agreed to the pay, the city and the set of events.
 pub fn check_agreed_terms(previous: &Job, edited: &Job) -> ApiResult<()> {
     let has_same_events = previous.events.len() == edited.events.len()
-        && edited.events.iter().all(|event| previous.find_event(event.id).is_some());
+        && edited
+            .events
+            .iter()
+            .all(|event| previous.find_event(event.id).is_some());
     let has_same_terms = has_same_events && previous.pay == edited.pay && previous.city_id == edited.city_id;
     if previous.has_booked_crew() && !has_same_terms {
         return Err(JOB_TERMS_FIXED.into());

@@ -15,7 +15,12 @@ use crate::{
     write_transaction::WriteTransaction,
 };
 
-pub async fn save_job(transaction: &mut WriteTransaction, studio_id: Uuid, id: Uuid, input: JobInput) -> ApiResult<()> {
+pub async fn save_job(
+    transaction: &mut WriteTransaction,
+    studio_id: Uuid,
+    id: Uuid,
+    input: JobInput,
+) -> ApiResult<()> {
     let city = require_city(&input.city_id)?;
     bookings::queries::lock_calendars(transaction, &[studio_id]).await?;
     let previous = match queries::lock_job(transaction, id).await? {
@@ -59,9 +64,17 @@ pub async fn set_status(state: &AppState, studio_id: Uuid, id: Uuid, status: Job
     transaction.commit().await
 }
 
-pub async fn cancel_job(transaction: &mut WriteTransaction, studio_id: Uuid, id: Uuid, reason: &str) -> ApiResult<()> {
+pub async fn cancel_job(
+    transaction: &mut WriteTransaction,
+    studio_id: Uuid,
+    id: Uuid,
+    reason: &str,
+) -> ApiResult<()> {
     let now = transaction.now();
-    let job = Job { status: JobStatus::Cancelled, ..lock_own_job(transaction, studio_id, id).await? };
+    let job = Job {
+        status: JobStatus::Cancelled,
+        ..lock_own_job(transaction, studio_id, id).await?
+    };
     let booking_ids = queries::list_future_booking_ids(transaction, id, None, now).await?;
     if !booking_ids.is_empty() && reason.is_empty() {
         return Err(ApiError::invalid_field("reason", "required"));
@@ -78,7 +91,8 @@ pub async fn close_ended_jobs(state: AppState) -> ApiResult<()> {
 
 pub async fn lock_own_job(transaction: &mut WriteTransaction, studio_id: Uuid, id: Uuid) -> ApiResult<Job> {
     let job = queries::lock_job(transaction, id).await?;
-    job.filter(|job| job.studio_id == studio_id).ok_or(ApiError::NotFound)
+    job.filter(|job| job.studio_id == studio_id)
+        .ok_or(ApiError::NotFound)
 }
 
 pub async fn store_job(transaction: &mut WriteTransaction, job: &Job) -> ApiResult<()> {
@@ -105,11 +119,23 @@ async fn build_events(
         if is_unknown || events.iter().any(|other| other.id == id) {
             return Err(ApiError::invalid_field(format!("events.{index}.id"), "invalid"));
         }
-        let details = project_event.as_ref().map_or(&input.event, |booking| &booking.event);
-        let event = JobEvent::new(CalendarEvent { id, event: details, time_zone }, project_event.is_some());
+        let details = project_event
+            .as_ref()
+            .map_or(&input.event, |booking| &booking.event);
+        let event = JobEvent::new(
+            CalendarEvent {
+                id,
+                event: details,
+                time_zone,
+            },
+            project_event.is_some(),
+        );
         let is_unmoved = previous.is_some_and(|previous| previous.ends_at == event.ends_at);
         if event.ends_at <= transaction.now() && !is_unmoved {
-            return Err(ApiError::invalid_field(format!("events.{index}.event.date"), "job_event_ended"));
+            return Err(ApiError::invalid_field(
+                format!("events.{index}.event.date"),
+                "job_event_ended",
+            ));
         }
         events.push(event);
     }
@@ -129,7 +155,11 @@ async fn move_booked_events(
     let moved_events: Vec<CalendarEvent> = edited
         .events
         .iter()
-        .filter(|item| previous.find_event(item.id).is_some_and(|old| old.event != item.event))
+        .filter(|item| {
+            previous
+                .find_event(item.id)
+                .is_some_and(|old| old.event != item.event)
+        })
         .map(|item| item.to_calendar_event(time_zone))
         .collect();
     bookings::service::check_clashes(transaction, edited.studio_id, None, &moved_events, save_anyway).await?;

@@ -21,7 +21,8 @@ async fn saving_the_same_id_again_edits_the_booking(pool: PgPool) {
     let path = add_booking(&studio, build_event("2027-03-10", "14:00", "20:00")).await;
     let event = build_event("2027-03-10", "15:00", "21:00");
 
-    let edit = json!({ "title": "Zara & Ali", "event": event, "fee": 50_000, "note": "", "saveAnyway": false });
+    let edit =
+        json!({ "title": "Zara & Ali", "event": event, "fee": 50_000, "note": "", "saveAnyway": false });
     studio.put_json(&path, edit).await;
 
     let bookings = list_bookings(&studio).await;
@@ -39,7 +40,10 @@ async fn another_user_cannot_edit_or_cancel_it(pool: PgPool) {
     let stranger = app.create_studio().await;
 
     let edit = stranger.put(&path).json(&build_booking(event)).await;
-    let cancellation = stranger.post(&format!("{path}/cancel")).json(&json!({ "reason": "" })).await;
+    let cancellation = stranger
+        .post(&format!("{path}/cancel"))
+        .json(&json!({ "reason": "" }))
+        .await;
 
     edit.assert_error_code("not_found");
     cancellation.assert_error_code("not_found");
@@ -50,7 +54,10 @@ async fn refuses_an_end_time_without_a_start_time(pool: PgPool) {
     let studio = TestApp::new(pool).await.create_studio().await;
     let event = json!({ "name": "Nikah", "date": "2027-03-10", "endTime": "18:00", "venue": "" });
 
-    let response = studio.put(&build_booking_path()).json(&build_booking(event)).await;
+    let response = studio
+        .put(&build_booking_path())
+        .json(&build_booking(event))
+        .await;
 
     response.assert_field_error("event.startTime", "required");
 }

@@ -40,5 +40,8 @@ pub async fn list_notification_kinds(user: &ApiClient) -> Vec<Value> {
 /// Returns the value at the JSON `pointer` of each item of `page`.
 pub fn list_values(page: &Value, pointer: &str) -> Vec<Value> {
     let items = page["items"].as_array().unwrap();
-    items.iter().map(|item| item.pointer(pointer).unwrap().clone()).collect()
+    items
+        .iter()
+        .map(|item| item.pointer(pointer).unwrap().clone())
+        .collect()
 }

@@ -15,7 +15,11 @@ async fn creates_one_booking_per_event_in_both_calendars(pool: PgPool) {
     let crew = job.hire(&app).await;
 
     for user in [&job.studio, &crew] {
-        let fees: Vec<_> = list_bookings(user).await.iter().map(|booking| booking["fee"].clone()).collect();
+        let fees: Vec<_> = list_bookings(user)
+            .await
+            .iter()
+            .map(|booking| booking["fee"].clone())
+            .collect();
         assert_eq!(fees, [PAY, PAY]);
     }
 }
@@ -53,7 +57,11 @@ async fn two_simultaneous_acceptances_for_the_last_opening_give_one_booking(pool
 
     let (first, second) = tokio::join!(job.accept(&first_path, true), job.accept(&second_path, true));
 
-    let refused = if first.status_code().is_success() { second } else { first };
+    let refused = if first.status_code().is_success() {
+        second
+    } else {
+        first
+    };
     refused.assert_error_code("role_filled");
     assert_eq!(list_bookings(&job.studio).await.len(), 1);
 }
@@ -76,7 +84,10 @@ async fn warns_of_the_crews_clash_without_describing_it(pool: PgPool) {
     let crew = PostedJob::create(&app).await.hire(&app).await;
     let job = PostedJob::create(&app).await;
 
-    let body = job.accept(&job.apply(&crew).await, false).await.assert_error_code("booking_clash");
+    let body = job
+        .accept(&job.apply(&crew).await, false)
+        .await
+        .assert_error_code("booking_clash");
 
     let expected = json!([{ "type": "crew", "name": "Hamza Qureshi", "date": "2027-03-10" }]);
     assert_eq!(body["details"]["clashes"], expected);

@@ -36,12 +36,20 @@ async fn keeps_the_package_after_its_deletion(pool: PgPool) {
     let package_id = add_package(&freelancer).await;
     let mut body = build_application();
     body["packageId"] = json!(package_id);
-    job.send_application(&freelancer, &body).await.assert_status_success();
+    job.send_application(&freelancer, &body)
+        .await
+        .assert_status_success();
 
-    freelancer.delete(&format!("/me/packages/{package_id}")).await.assert_status_success();
+    freelancer
+        .delete(&format!("/me/packages/{package_id}"))
+        .await
+        .assert_status_success();
 
     let applicants = job.studio.get_json(&format!("{}/applications", job.path)).await;
-    assert_eq!(list_values(&applicants, "/application/package/title"), ["Full day"]);
+    assert_eq!(
+        list_values(&applicants, "/application/package/title"),
+        ["Full day"]
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -50,7 +58,9 @@ async fn refuses_another_users_package(pool: PgPool) {
     let mut body = build_application();
     body["packageId"] = json!(add_package(&job.studio).await);
 
-    job.send_application(&freelancer, &body).await.assert_field_error("packageId", "invalid");
+    job.send_application(&freelancer, &body)
+        .await
+        .assert_field_error("packageId", "invalid");
 }
 
 #[sqlx::test(migrations = false)]
@@ -58,7 +68,9 @@ async fn refuses_a_second_application(pool: PgPool) {
     let (_app, job, freelancer) = create_job_and_freelancer(pool).await;
     job.apply(&freelancer).await;
 
-    job.send_application(&freelancer, &build_application()).await.assert_error_code("already_applied");
+    job.send_application(&freelancer, &build_application())
+        .await
+        .assert_error_code("already_applied");
 }
 
 #[sqlx::test(migrations = false)]
@@ -67,7 +79,9 @@ async fn a_retry_with_the_same_id_succeeds(pool: PgPool) {
     let body = build_application();
     job.send_application(&freelancer, &body).await;
 
-    job.send_application(&freelancer, &body).await.assert_status_success();
+    job.send_application(&freelancer, &body)
+        .await
+        .assert_status_success();
 }
 
 #[sqlx::test(migrations = false)]
@@ -75,7 +89,9 @@ async fn a_closed_job_takes_no_application(pool: PgPool) {
     let (_app, job, freelancer) = create_job_and_freelancer(pool).await;
     job.run_action("close").await;
 
-    job.send_application(&freelancer, &build_application()).await.assert_error_code("job_not_open");
+    job.send_application(&freelancer, &build_application())
+        .await
+        .assert_error_code("job_not_open");
 }
 
 #[sqlx::test(migrations = false)]
@@ -83,7 +99,9 @@ async fn an_ended_job_takes_no_application_before_the_scheduler_runs(pool: PgPoo
     let (app, job, freelancer) = create_job_and_freelancer(pool).await;
     app.set_time("2027-03-10T17:00:00Z");
 
-    job.send_application(&freelancer, &build_application()).await.assert_error_code("job_not_open");
+    job.send_application(&freelancer, &build_application())
+        .await
+        .assert_error_code("job_not_open");
 }
 
 #[sqlx::test(migrations = false)]
@@ -92,7 +110,9 @@ async fn refuses_a_role_that_the_job_does_not_need(pool: PgPool) {
     let mut body = build_application();
     body["role"] = json!("drone_operator");
 
-    job.send_application(&freelancer, &body).await.assert_field_error("role", "role_filled");
+    job.send_application(&freelancer, &body)
+        .await
+        .assert_field_error("role", "role_filled");
 }
 
 #[sqlx::test(migrations = false)]
@@ -100,7 +120,9 @@ async fn a_blocked_user_cannot_apply(pool: PgPool) {
     let (app, job, freelancer) = create_job_and_freelancer(pool).await;
     app.block_user(job.studio.id, freelancer.id).await;
 
-    job.send_application(&freelancer, &build_application()).await.assert_error_code("not_found");
+    job.send_application(&freelancer, &build_application())
+        .await
+        .assert_error_code("not_found");
 }
 
 #[sqlx::test(migrations = false)]
@@ -120,7 +142,9 @@ async fn a_withdrawn_application_cannot_be_accepted(pool: PgPool) {
 
     freelancer.post_json(&format!("{path}/withdraw"), json!({})).await;
 
-    job.accept(&path, false).await.assert_error_code("application_not_pending");
+    job.accept(&path, false)
+        .await
+        .assert_error_code("application_not_pending");
 }
 
 #[sqlx::test(migrations = false)]
@@ -139,7 +163,10 @@ async fn an_applicant_cannot_accept_their_own_application(pool: PgPool) {
     let (_app, job, freelancer) = create_job_and_freelancer(pool).await;
     let path = job.apply(&freelancer).await;
 
-    let response = freelancer.post(&format!("{path}/accept")).json(&json!({ "saveAnyway": true })).await;
+    let response = freelancer
+        .post(&format!("{path}/accept"))
+        .json(&json!({ "saveAnyway": true }))
+        .await;
 
     response.assert_error_code("not_found");
 }

@@ -22,7 +22,13 @@ async fn mark_day(app: &TestApp, user: &ApiClient, day: &str, is_available: bool
         "INSERT INTO availability (user_id, day, is_available, role_mask, city_id, lat, lng)
          SELECT id, $2::date, $3, role_mask, city_id, lat, lng FROM users WHERE id = $1",
     );
-    query.bind(user.id).bind(day).bind(is_available).execute(&app.pool).await.unwrap();
+    query
+        .bind(user.id)
+        .bind(day)
+        .bind(is_available)
+        .execute(&app.pool)
+        .await
+        .unwrap();
 }
 
 #[sqlx::test(migrations = false)]
@@ -36,7 +42,9 @@ async fn pages_newest_first(pool: PgPool) {
 
     let first_page = viewer.get_json(&format!("{FEED_PATH}&limit=2")).await;
     let cursor = first_page["nextCursor"].as_str().unwrap();
-    let second_page = viewer.get_json(&format!("{FEED_PATH}&limit=2&cursor={cursor}")).await;
+    let second_page = viewer
+        .get_json(&format!("{FEED_PATH}&limit=2&cursor={cursor}"))
+        .await;
 
     assert_eq!(list_values(&first_page, "/job/title"), ["Third", "Second"]);
     assert_eq!(list_values(&second_page, "/job/title"), ["First"]);
@@ -53,8 +61,12 @@ async fn omits_other_cities(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn role_filter_matches_only_roles_with_an_opening(pool: PgPool) {
     let app = TestApp::new(pool).await;
-    let roles = json!([{ "role": "photographer", "headcount": 1 }, { "role": "drone_operator", "headcount": 1 }]);
-    let viewer = PostedJob::create_from(&app, build_job_with("roles", roles)).await.hire(&app).await;
+    let roles =
+        json!([{ "role": "photographer", "headcount": 1 }, { "role": "drone_operator", "headcount": 1 }]);
+    let viewer = PostedJob::create_from(&app, build_job_with("roles", roles))
+        .await
+        .hire(&app)
+        .await;
 
     for (role, expected_count) in [("drone_operator", 1), ("photographer", 0), ("video_editor", 0)] {
         let page = viewer.get_json(&format!("{FEED_PATH}&role={role}")).await;
@@ -87,8 +99,10 @@ async fn omits_blocked_and_suspended_studios(pool: PgPool) {
     let app = TestApp::new(pool).await;
     let viewer = app.create_freelancer().await;
 
-    app.block_user(viewer.id, PostedJob::create(&app).await.studio.id).await;
-    app.block_user(PostedJob::create(&app).await.studio.id, viewer.id).await;
+    app.block_user(viewer.id, PostedJob::create(&app).await.studio.id)
+        .await;
+    app.block_user(PostedJob::create(&app).await.studio.id, viewer.id)
+        .await;
     app.suspend_user(PostedJob::create(&app).await.studio.id).await;
 
     assert_feed_is_empty(&viewer).await;
@@ -133,5 +147,8 @@ async fn an_overlapping_booking_makes_the_viewer_busy(pool: PgPool) {
 async fn refuses_an_unknown_city(pool: PgPool) {
     let viewer = TestApp::new(pool).await.create_freelancer().await;
 
-    viewer.get("/jobs?cityId=atlantis").await.assert_field_error("cityId", "invalid");
+    viewer
+        .get("/jobs?cityId=atlantis")
+        .await
+        .assert_field_error("cityId", "invalid");
 }

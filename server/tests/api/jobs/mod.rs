@@ -34,7 +34,8 @@ pub fn build_job_with(field: &str, value: Value) -> Value {
 }
 
 pub fn build_two_event_job() -> Value {
-    let events = ["2027-03-10", "2027-03-11"].map(|date| json!({ "event": build_event(date, "18:00", "22:00") }));
+    let events =
+        ["2027-03-10", "2027-03-11"].map(|date| json!({ "event": build_event(date, "18:00", "22:00") }));
     build_job_with("events", json!(events))
 }
 
@@ -73,17 +74,24 @@ impl PostedJob {
 
     pub async fn run_action(&self, action: &str) {
         let path = format!("{}/{action}", self.path);
-        self.studio.post_json(&path, json!({ "reason": "Postponed" })).await;
+        self.studio
+            .post_json(&path, json!({ "reason": "Postponed" }))
+            .await;
     }
 
     pub async fn send_application(&self, applicant: &ApiClient, body: &Value) -> TestResponse {
-        applicant.post(&format!("{}/applications", self.path)).json(body).await
+        applicant
+            .post(&format!("{}/applications", self.path))
+            .json(body)
+            .await
     }
 
     /// Returns the application's path.
     pub async fn apply(&self, applicant: &ApiClient) -> String {
         let body = build_application();
-        self.send_application(applicant, &body).await.assert_status_success();
+        self.send_application(applicant, &body)
+            .await
+            .assert_status_success();
         format!("/applications/{}", body["id"].as_str().unwrap())
     }
 
@@ -95,7 +103,9 @@ impl PostedJob {
     /// Accepts the application of a new freelancer, and returns that freelancer.
     pub async fn hire(&self, app: &TestApp) -> ApiClient {
         let crew = app.create_freelancer().await;
-        self.accept(&self.apply(&crew).await, false).await.assert_status_success();
+        self.accept(&self.apply(&crew).await, false)
+            .await
+            .assert_status_success();
         crew
     }
 }

@@ -17,7 +17,9 @@ async fn post_job(user: &ApiClient, body: Value) -> TestResponse {
 async fn only_studios_post_jobs(pool: PgPool) {
     let freelancer = TestApp::new(pool).await.create_freelancer().await;
 
-    post_job(&freelancer, build_job()).await.assert_error_code("forbidden");
+    post_job(&freelancer, build_job())
+        .await
+        .assert_error_code("forbidden");
 }
 
 #[sqlx::test(migrations = false)]
@@ -35,7 +37,10 @@ async fn a_retry_leaves_one_job(pool: PgPool) {
 
     job.studio.put_json(&job.path, build_job()).await;
 
-    assert_eq!(list_values(&job.studio.get_json("/me/jobs").await, "/job").len(), 1);
+    assert_eq!(
+        list_values(&job.studio.get_json("/me/jobs").await, "/job").len(),
+        1
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -76,7 +81,11 @@ async fn the_pay_is_fixed_once_crew_are_booked(pool: PgPool) {
     let mut edit = job.build_edit().await;
     edit["pay"] = json!(1_000);
 
-    job.studio.put(&job.path).json(&edit).await.assert_error_code("job_terms_fixed");
+    job.studio
+        .put(&job.path)
+        .json(&edit)
+        .await
+        .assert_error_code("job_terms_fixed");
 }
 
 #[sqlx::test(migrations = false)]
@@ -87,7 +96,11 @@ async fn a_role_with_booked_crew_cannot_be_removed(pool: PgPool) {
     let mut edit = job.build_edit().await;
     edit["roles"][0]["role"] = json!("videographer");
 
-    job.studio.put(&job.path).json(&edit).await.assert_field_error("roles", "headcount_below_booked");
+    job.studio
+        .put(&job.path)
+        .json(&edit)
+        .await
+        .assert_field_error("roles", "headcount_below_booked");
 }
 
 #[sqlx::test(migrations = false)]
@@ -124,7 +137,9 @@ async fn moving_a_booking_edits_the_jobs_event(pool: PgPool) {
     let event = build_event("2027-03-12", "19:00", "23:00");
 
     let body = json!({ "event": event, "saveAnyway": false });
-    job.studio.put_json(&format!("/bookings/{booking_id}/event"), body).await;
+    job.studio
+        .put_json(&format!("/bookings/{booking_id}/event"), body)
+        .await;
 
     assert_eq!(job.get_detail().await["events"][0]["event"], event);
 }

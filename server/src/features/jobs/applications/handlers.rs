@@ -23,9 +23,16 @@ pub async fn list_applicants(
 ) -> ApiResult<Json<Page<Applicant>>> {
     let (cursor, limit) = (page.decode_cursor()?, page.get_fetch_limit());
     let rows = queries::list_applicants(&state.pool, user.id, id, state.now(), cursor, limit).await?;
-    Ok(Json(page.build_page(rows, |Applicant { application, .. }| {
-        (application.status != ApplicationStatus::Pending, application.created_at, application.id)
-    })))
+    Ok(Json(page.build_page(
+        rows,
+        |Applicant { application, .. }| {
+            (
+                application.status != ApplicationStatus::Pending,
+                application.created_at,
+                application.id,
+            )
+        },
+    )))
 }
 
 #[utoipa::path(post, path = "/jobs/{id}/applications", responses((status = NO_CONTENT)))]
@@ -52,7 +59,9 @@ pub async fn list_my_applications(
 ) -> ApiResult<Json<Page<SentApplication>>> {
     let (cursor, limit) = (page.decode_cursor()?, page.get_fetch_limit());
     let rows = queries::list_sent_applications(&state.pool, user.id, cursor, limit).await?;
-    Ok(Json(page.build_page(rows, |row| (row.application.created_at, row.application.id))))
+    Ok(Json(page.build_page(rows, |row| {
+        (row.application.created_at, row.application.id)
+    })))
 }
 
 #[utoipa::path(post, path = "/applications/{id}/accept", responses((status = NO_CONTENT)))]

@@ -2,7 +2,9 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::types::{Applicant, Application, ApplicationInput, ApplicationStatus, OfferedPackage, SentApplication};
+use super::types::{
+    Applicant, Application, ApplicationInput, ApplicationStatus, OfferedPackage, SentApplication,
+};
 use crate::{
     domain::{CrewRole, CrewRoles, UserSummary},
     features::jobs::{
@@ -21,7 +23,10 @@ pub struct StoredApplication {
     pub status: ApplicationStatus,
 }
 
-pub async fn find_application(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<Option<StoredApplication>> {
+pub async fn find_application(
+    connection: &mut PgConnection,
+    id: Uuid,
+) -> sqlx::Result<Option<StoredApplication>> {
     sqlx::query_as!(
         StoredApplication,
         r#"SELECT job_id, user_id, role AS "role: _", status AS "status: _" FROM applications WHERE id = $1"#,

@@ -28,12 +28,16 @@ pub async fn apply_to_job(
     input: &ApplicationInput,
 ) -> ApiResult<()> {
     let now = transaction.now();
-    let job = lock_job(transaction, job_id).await?.filter(|job| job.studio_id != user_id);
+    let job = lock_job(transaction, job_id)
+        .await?
+        .filter(|job| job.studio_id != user_id);
     let job = job.ok_or(ApiError::NotFound)?;
     require_visible_user(transaction, user_id, job.studio_id).await?;
     if let Some(existing) = queries::find_application(transaction, input.id).await? {
         let is_retry = (existing.job_id, existing.user_id) == (job_id, user_id);
-        return is_retry.then_some(()).ok_or_else(|| ApiError::invalid_field("id", "invalid"));
+        return is_retry
+            .then_some(())
+            .ok_or_else(|| ApiError::invalid_field("id", "invalid"));
     }
     if job.status != JobStatus::Open || !job.has_future_event(now) {
         return Err(JOB_NOT_OPEN.into());
@@ -66,7 +70,8 @@ pub async fn accept_application(
 ) -> ApiResult<()> {
     let crew_id = get_application(transaction, id).await?.user_id;
     bookings::queries::lock_calendars(transaction, &[studio_id, crew_id]).await?;
-    let Some((job, application)) = decide_application(transaction, studio_id, id, ApplicationStatus::Accepted).await?
+    let Some((job, application)) =
+        decide_application(transaction, studio_id, id, ApplicationStatus::Accepted).await?
     else {
         return Ok(());
     };
@@ -75,8 +80,10 @@ pub async fn accept_application(
         return Err(ROLE_FILLED.into());
     }
     let time_zone = job.get_time_zone()?;
-    let events: Vec<CalendarEvent> =
-        job.list_future_events(transaction.now()).map(|event| event.to_calendar_event(time_zone)).collect();
+    let events: Vec<CalendarEvent> = job
+        .list_future_events(transaction.now())
+        .map(|event| event.to_calendar_event(time_zone))
+        .collect();
     if events.is_empty() {
         return Err(JOB_ENDED.into());
     }
@@ -98,16 +105,27 @@ pub async fn accept_application(
     recount_openings(transaction, job).await
 }
 
-pub async fn reject_application(transaction: &mut WriteTransaction, studio_id: Uuid, id: Uuid) -> ApiResult<()> {
-    if let Some((job, application)) = decide_application(transaction, studio_id, id, ApplicationStatus::Rejected).await? {
+pub async fn reject_application(
+    transaction: &mut WriteTransaction,
+    studio_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
+    if let Some((job, application)) =
+        decide_application(transaction, studio_id, id, ApplicationStatus::Rejected).await?
+    {
         let notification = build_notification(transaction, &job, "jobs.rejected", studio_id).await?;
         transaction.notify(application.user_id, notification);
     }
     Ok(())
 }
 
-pub async fn withdraw_application(transaction: &mut WriteTransaction, user_id: Uuid, id: Uuid) -> ApiResult<()> {
-    if let Some((job, _)) = decide_application(transaction, user_id, id, ApplicationStatus::Withdrawn).await? {
+pub async fn withdraw_application(
+    transaction: &mut WriteTransaction,
+    user_id: Uuid,
+    id: Uuid,
+) -> ApiResult<()> {
+    if let Some((job, _)) = decide_application(transaction, user_id, id, ApplicationStatus::Withdrawn).await?
+    {
         let notification = build_notification(transaction, &job, "jobs.withdrawn", user_id).await?;
         transaction.notify(job.studio_id, notification.without_push());
     }
@@ -131,7 +149,10 @@ pub async fn reject_pending_applications(
 pub async fn recount_openings(transaction: &mut WriteTransaction, mut job: Job) -> ApiResult<()> {
     let accepted_roles = queries::list_accepted_roles(transaction, job.id).await?;
     for role in &mut job.roles {
-        role.filled_count = accepted_roles.iter().filter(|&&accepted| accepted == role.role).count() as i32;
+        role.filled_count = accepted_roles
+            .iter()
+            .filter(|&&accepted| accepted == role.role)
+            .count() as i32;
     }
     store_job(transaction, &job).await
 }
@@ -149,7 +170,11 @@ async fn decide_application(
     // Read again, because it can change while this transaction waits for the lock.
     let application = get_application(transaction, id).await?;
 
-    let decider_id = if status == ApplicationStatus::Withdrawn { application.user_id } else { job.studio_id };
+    let decider_id = if status == ApplicationStatus::Withdrawn {
+        application.user_id
+    } else {
+        job.studio_id
+    };
     if user_id != decider_id {
         return Err(ApiError::NotFound);
     }
@@ -164,10 +189,16 @@ async fn decide_application(
 }
 
 async fn get_application(transaction: &mut WriteTransaction, id: Uuid) -> ApiResult<StoredApplication> {
-    queries::find_application(transaction, id).await?.ok_or(ApiError::NotFound)
+    queries::find_application(transaction, id)
+        .await?
+        .ok_or(ApiError::NotFound)
 }
 
-async fn require_visible_user(transaction: &mut WriteTransaction, viewer_id: Uuid, user_id: Uuid) -> ApiResult<()> {
+async fn require_visible_user(
+    transaction: &mut WriteTransaction,
+    viewer_id: Uuid,
+    user_id: Uuid,
+) -> ApiResult<()> {
     let user = find_visible_user(&mut **transaction, viewer_id, user_id).await?;
     user.map(drop).ok_or(ApiError::NotFound)
 }
