@@ -52,6 +52,7 @@ export const bookings = {
     hiredBy: "Hired by",
     client: "Client",
     otherCrew: "Also on this event",
+    myRole: "Your role",
     details: "Details",
     viewJob: "View the job",
     viewHireRequest: "View the hire request",

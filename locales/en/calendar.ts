@@ -1,1 +1,15 @@
-export const calendar = { errors: {} };
+export const calendar = {
+  title: "Calendar",
+  month: "Month",
+  agenda: "Agenda",
+  overnight: "Until",
+  crewCount: "{{number}} crew",
+  bookingCount_one: "{{count}} booking",
+  bookingCount_other: "{{count}} bookings",
+  emptyDay: "Nothing booked",
+  addOnThisDay: "Add a booking on this day",
+  overlap: "These overlap from {{start}} to {{end}}.",
+  overlapAllDay: "These overlap all day.",
+  findFreeCrew: "Find free crew",
+  errors: {},
+};

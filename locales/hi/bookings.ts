@@ -54,6 +54,7 @@ export const bookings: typeof english = {
     hiredBy: "हायर करने वाले",
     client: "ग्राहक",
     otherCrew: "इस फ़ंक्शन में और भी",
+    myRole: "आपका काम",
     details: "जानकारी",
     viewJob: "काम देखें",
     viewHireRequest: "हायर अनुरोध देखें",

@@ -54,6 +54,7 @@ export const bookings: typeof english = {
     hiredBy: "ہائر کرنے والے",
     client: "گاہک",
     otherCrew: "اس تقریب میں اور بھی",
+    myRole: "آپ کا کام",
     details: "تفصیل",
     viewJob: "کام دیکھیں",
     viewHireRequest: "ہائر کی درخواست دیکھیں",

@@ -80,6 +80,7 @@ pub fn list_scheduled_tasks() -> Vec<ScheduledTask> {
         bookings::list_scheduled_tasks(),
         deletion::list_scheduled_tasks(),
         hire_requests::list_scheduled_tasks(),
+        jobs::list_scheduled_tasks(),
         media::list_scheduled_tasks(),
         moderation::list_scheduled_tasks(),
         notifications::list_scheduled_tasks(),

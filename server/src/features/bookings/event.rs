@@ -50,6 +50,15 @@ pub struct Period {
 }
 
 impl Event {
+    /// Returns "Hira & Omar: Mehndi", or `title` alone if it names the event already.
+    pub fn format_title(&self, title: &str) -> String {
+        if title.to_lowercase().contains(&self.name.to_lowercase()) {
+            title.to_owned()
+        } else {
+            format!("{title}: {}", self.name)
+        }
+    }
+
     pub fn get_period(&self, time_zone: Tz) -> Period {
         let get_time = |time: Option<LocalTime>| time.map_or(NaiveTime::MIN, |time| time.0);
         Period::from_local_times(
@@ -65,10 +74,6 @@ impl Period {
     /// From local midnight to the next local midnight.
     pub fn from_local_day(date: NaiveDate, time_zone: Tz) -> Self {
         Self::from_local_times(date, NaiveTime::MIN, NaiveTime::MIN, time_zone)
-    }
-
-    pub fn overlaps(self, other: Self) -> bool {
-        self.starts_at < other.ends_at && other.starts_at < self.ends_at
     }
 
     fn from_local_times(date: NaiveDate, start_time: NaiveTime, end_time: NaiveTime, time_zone: Tz) -> Self {

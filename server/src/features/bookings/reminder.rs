@@ -37,7 +37,7 @@ pub(super) async fn update_event_reminder(
         kind: ReminderKind::Event,
         source_id: event_id,
         date: booking.event.date,
-        subject: &format_event_title(&booking.title, &booking.event.name),
+        subject: &booking.event.format_title(&booking.title),
         target: match booking.project_id {
             Some(_) => NotificationTarget::CallSheet { id: event_id },
             None => NotificationTarget::Booking { id: booking.id },
@@ -63,12 +63,4 @@ async fn find_entry_booking(
     )
     .fetch_optional(connection)
     .await
-}
-
-fn format_event_title(title: &str, event_name: &str) -> String {
-    if title.to_lowercase().contains(&event_name.to_lowercase()) {
-        title.to_owned()
-    } else {
-        format!("{title}: {event_name}")
-    }
 }

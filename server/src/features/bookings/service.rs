@@ -231,7 +231,7 @@ async fn store_completion(transaction: &mut WriteTransaction, booking_id: Uuid) 
         booking_id,
         hirer_id: booking.owner_id,
         crew_id,
-        title: &format!("{} · {}", booking.title, booking.event.name),
+        title: &booking.event.format_title(&booking.title),
         fee: Money::new(booking.fee.unwrap_or(0), booking.currency),
         date: booking.event.date,
         project_id: booking.project_id,

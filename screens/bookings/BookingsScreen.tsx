@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EventRow } from "@/components/bookings/EventRow";
+import { NoBookingsState } from "@/components/bookings/NoBookingsState";
+import { List } from "@/components/layout/List";
+import { Screen } from "@/components/layout/Screen";
+import { Toolbar } from "@/components/layout/Toolbar";
+import { Segments } from "@/components/Segments";
+import { QueryView } from "@/components/states/QueryView";
+import { ListSkeleton } from "@/components/states/Skeleton";
+import { SyncNotice } from "@/components/sync/SyncNotice";
+import { useBookings } from "@/hooks/useBookings";
+import type { ScreenProps } from "@/navigation/types";
+import type { BookingFilter } from "@/sync/bookingQueries";
+import { syncNow } from "@/sync/session";
+import { getCounterpartName } from "@/utils/bookings";
+import type { Booking } from "@/utils/calendar";
+import { formatDate, formatTimeRange } from "@/utils/dateFormat";
+import { formatEventTitle } from "@/utils/events";
+import { joinParts } from "@/utils/text";
+
+const FILTERS: BookingFilter[] = ["upcoming", "past", "cancelled"];
+
+export default function BookingsScreen({ navigation }: ScreenProps<"Bookings">): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<BookingFilter>("upcoming");
+  const bookings = useBookings(filter);
+  const addBooking = (): void => navigation.navigate("BookingForm");
+
+  const renderBooking = (booking: Booking): ReactElement => (
+    <EventRow
+      event={booking.event}
+      title={formatEventTitle(booking.title, booking.event.name)}
+      subtitle={joinParts(
+        formatTimeRange(booking.event.startTime, booking.event.endTime),
+        getCounterpartName(booking) || booking.event.venue,
+      )}
+      onPress={() => navigation.navigate("Booking", { bookingId: booking.id })}
+    />
+  );
+  return (
+    <Screen
+      title={t("bookings.title")}
+      action={{ icon: "add", label: t("bookings.add"), onPress: addBooking }}
+    >
+      <Toolbar>
+        <Segments
+          options={FILTERS.map((value) => ({ value, label: t(`bookings.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </Toolbar>
+      <QueryView query={bookings} skeleton={<ListSkeleton layout="rows" />}>
+        {(items) => (
+          <List
+            key={filter}
+            layout="rows"
+            items={items}
+            getKey={(booking) => booking.id}
+            getSectionTitle={(booking) => formatDate(booking.event.date, "month")}
+            renderItem={renderBooking}
+            header={<SyncNotice />}
+            empty={<NoBookingsState filter={filter} onAdd={addBooking} />}
+            onRefresh={syncNow}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
