@@ -17,7 +17,7 @@ import type {
 
 export type RecordSyncStatus = "pending" | "rejected";
 
-interface CacheQueryOptions<Result> {
+interface CacheQueryOptions<Result, Selection> {
   /** A name, then every value that `read` depends on. */
   key: readonly unknown[];
   /** `read` runs again when one of these changes. */
@@ -25,12 +25,17 @@ interface CacheQueryOptions<Result> {
   read(connection: Connection): Promise<Result>;
   /** Shows the previous result while a new `key` loads, as for a filter or a month. */
   keepsPreviousResult?: boolean;
+  /** Narrows the result, so that the caller renders again only when this part changes. */
+  select?: (result: Result) => Selection;
 }
 
-export function useCacheQuery<Result>(options: CacheQueryOptions<Result>): UseQueryResult<Result> {
+export function useCacheQuery<Result, Selection = Result>(
+  options: CacheQueryOptions<Result, Selection>,
+): UseQueryResult<Selection> {
   return useQuery({
     queryKey: ["cache", ...options.key],
     queryFn: () => readCache(options.read),
+    select: options.select,
     meta: { tables: options.tables },
     placeholderData: options.keepsPreviousResult ? keepPreviousData : undefined,
     staleTime: Infinity,

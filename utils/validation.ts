@@ -1,8 +1,10 @@
 import { z } from "zod";
 
+import type { Country } from "@/constants/countries";
 import { limits } from "@/constants/limits";
 import { translateErrorCode } from "@/locales/errors";
 import { parseAmount } from "@/utils/money";
+import { parsePhone } from "@/utils/phone";
 
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === null || issue.input === undefined || issue.input === "")
@@ -66,4 +68,16 @@ export function requiredAmount(minimum = 1): z.ZodType<number, string> {
 /** A picker's value, which is null until one is chosen. */
 export function requiredChoice<Value extends string | number = string>(): z.ZodType<Value, Value | null> {
   return z.custom<Value>((value) => value !== null && value !== undefined, withErrorCode("required"));
+}
+
+/** A number as dialled in `country`, parsed to E.164 form. Empty text gives null. */
+export function optionalPhone(country: Country): z.ZodType<string | null, string> {
+  return z
+    .string()
+    .trim()
+    .refine(
+      (text) => text === "" || parsePhone(text, country) !== null,
+      withErrorCode("invalid_client_phone"),
+    )
+    .transform((text) => parsePhone(text, country));
 }

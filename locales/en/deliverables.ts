@@ -1,1 +1,41 @@
-export const deliverables = { errors: {} };
+export const deliverables = {
+  title: "Deliverables",
+  create: "Add deliverable",
+  edit: "Edit deliverable",
+  emptyTitle: "Nothing to deliver yet",
+  emptyMessage: "Track each project’s albums, films and edits until you hand them over.",
+  due: "Due {{date}}",
+  overdue_one: "{{count}} day late",
+  overdue_other: "{{count}} days late",
+  deleteTitle: "Delete “{{title}}”?",
+  groups: {
+    overdue: "Overdue",
+    upcoming: "Coming up",
+    handedOver: "Handed over",
+  },
+  types: {
+    album: "Album",
+    film: "Film",
+    edit: "Edit",
+    other: "Other",
+  },
+  statuses: {
+    pending: "Not started",
+    in_progress: "In progress",
+    review: "In review",
+    handed_over: "Handed over",
+  },
+  form: {
+    title: "What you will deliver",
+    titleExample: "Album, 40 pages",
+    type: "Type",
+    dueDate: "Due date",
+    dueDateHint: "You are reminded that morning.",
+  },
+  handover: {
+    title: "{{amount}} is still pending",
+    message: "{{name}} has not paid in full. You may want to collect before you hand over.",
+    confirm: "Hand over anyway",
+  },
+  errors: {},
+};

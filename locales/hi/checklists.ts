@@ -1,3 +1,74 @@
 import type { checklists as english } from "@/locales/en/checklists";
 
-export const checklists: typeof english = { errors: {} };
+export const checklists: typeof english = {
+  title: "चेकलिस्ट",
+  create: "नई लिस्ट",
+  editDetails: "नाम और शेयरिंग",
+  emptyTitle: "कोई शॉट न छूटे",
+  emptyMessage: "आपके प्रोजेक्ट और बुकिंग वाले फ़ंक्शन की लिस्ट यहाँ आती हैं। ये बिना सिग्नल भी चलती हैं।",
+  noItems: "यह लिस्ट अभी खाली है",
+  allDone: "सब कुछ हो गया",
+  onlyYou: "सिर्फ़ आप",
+  you: "आप",
+  mustHave: "ज़रूरी",
+  progress: "{{total}} में से {{done}} पूरे",
+  mustHavesLeft_one: "{{count}} ज़रूरी बाक़ी",
+  mustHavesLeft_other: "{{count}} ज़रूरी बाक़ी",
+  filters: {
+    all: "सभी",
+    toDo: "बाक़ी",
+    mustHave: "ज़रूरी",
+  },
+  shotlist: {
+    name: "शॉट लिस्ट",
+    plural: "शॉट लिस्ट",
+    addItem: "शॉट जोड़ें",
+  },
+  checklist: {
+    name: "चेकलिस्ट",
+    plural: "चेकलिस्ट",
+    addItem: "आइटम जोड़ें",
+  },
+  form: {
+    template: "कहाँ से शुरू करें",
+    noTemplate: "खाली लिस्ट",
+    title: "नाम",
+    kind: "प्रकार",
+    event: "किस फ़ंक्शन की टीम देखे",
+    eventHint: "उस फ़ंक्शन की बुक की हुई टीम लिस्ट देखकर टिक कर सकती है।",
+  },
+  item: {
+    add: "लिस्ट में जोड़ें",
+    edit: "आइटम बदलें",
+    text: "शॉट या काम",
+    section: "हिस्सा",
+    mustHaveHint: "इसके बिना वापसी नहीं।",
+  },
+  editor: {
+    title: "बदलें और क्रम लगाएँ",
+    hint: "बदलने या हटाने के लिए आइटम दबाएँ। हिस्से के किनारे पर तीर पूरे हिस्से को खिसकाता है।",
+    moveUp: "ऊपर करें: {{text}}",
+    moveDown: "नीचे करें: {{text}}",
+  },
+  deletion: {
+    action: "लिस्ट हटाएँ",
+    title: "“{{title}}” हटाएँ?",
+    message: "इसके आइटम और टिक टीम के पास से भी हट जाएँगे।",
+  },
+  templates: {
+    title: "मेरे टेम्पलेट",
+    mine: "मेरा टेम्पलेट",
+    save: "अपना टेम्पलेट बनाएँ",
+    saved: "आपके टेम्पलेट में सेव हो गई",
+    itemCount_one: "{{count}} आइटम",
+    itemCount_other: "{{count}} आइटम",
+    deleteMessage: "इससे बनी लिस्ट वैसी ही रहेंगी।",
+    emptyTitle: "अभी आपका कोई टेम्पलेट नहीं",
+    emptyMessage: "कोई लिस्ट खोलकर “अपना टेम्पलेट बनाएँ” चुनें, ताकि अगली शादी में काम आए।",
+    openLists: "लिस्ट चुनें",
+  },
+  errors: {
+    checklist_full: "एक लिस्ट में ज़्यादा से ज़्यादा 500 आइटम हो सकते हैं।",
+    too_many_checklist_templates: "ज़्यादा से ज़्यादा 50 टेम्पलेट रख सकते हैं। पहले एक हटाएँ।",
+  },
+};

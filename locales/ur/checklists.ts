@@ -1,3 +1,74 @@
 import type { checklists as english } from "@/locales/en/checklists";
 
-export const checklists: typeof english = { errors: {} };
+export const checklists: typeof english = {
+  title: "چیک لسٹیں",
+  create: "نئی لسٹ",
+  editDetails: "نام اور شیئرنگ",
+  emptyTitle: "کوئی شاٹ نہ چھوٹے",
+  emptyMessage: "آپ کے پروجیکٹس اور بکنگ والے فنکشن کی لسٹیں یہاں آتی ہیں۔ یہ سگنل کے بغیر بھی چلتی ہیں۔",
+  noItems: "یہ لسٹ ابھی خالی ہے",
+  allDone: "سب کچھ ہو گیا",
+  onlyYou: "صرف آپ",
+  you: "آپ",
+  mustHave: "لازمی",
+  progress: "{{total}} میں سے {{done}} مکمل",
+  mustHavesLeft_one: "{{count}} لازمی باقی",
+  mustHavesLeft_other: "{{count}} لازمی باقی",
+  filters: {
+    all: "سب",
+    toDo: "باقی",
+    mustHave: "لازمی",
+  },
+  shotlist: {
+    name: "شاٹ لسٹ",
+    plural: "شاٹ لسٹیں",
+    addItem: "شاٹ شامل کریں",
+  },
+  checklist: {
+    name: "چیک لسٹ",
+    plural: "چیک لسٹیں",
+    addItem: "آئٹم شامل کریں",
+  },
+  form: {
+    template: "کہاں سے شروع کریں",
+    noTemplate: "خالی لسٹ",
+    title: "نام",
+    kind: "قسم",
+    event: "کس فنکشن کی ٹیم دیکھے",
+    eventHint: "اس فنکشن کی بُک شدہ ٹیم لسٹ دیکھ کر نشان لگا سکتی ہے۔",
+  },
+  item: {
+    add: "لسٹ میں شامل کریں",
+    edit: "آئٹم میں ترمیم",
+    text: "شاٹ یا کام",
+    section: "حصہ",
+    mustHaveHint: "اس کے بغیر واپسی نہیں۔",
+  },
+  editor: {
+    title: "ترمیم اور ترتیب",
+    hint: "ترمیم یا حذف کے لیے آئٹم دبائیں۔ حصے کے کنارے پر تیر پورے حصے کو کھسکاتا ہے۔",
+    moveUp: "اوپر کریں: {{text}}",
+    moveDown: "نیچے کریں: {{text}}",
+  },
+  deletion: {
+    action: "لسٹ حذف کریں",
+    title: "”{{title}}“ حذف کریں؟",
+    message: "اس کے آئٹم اور نشان ٹیم کے پاس سے بھی حذف ہو جائیں گے۔",
+  },
+  templates: {
+    title: "میرے ٹیمپلیٹ",
+    mine: "میرا ٹیمپلیٹ",
+    save: "اپنا ٹیمپلیٹ بنائیں",
+    saved: "آپ کے ٹیمپلیٹ میں محفوظ ہو گئی",
+    itemCount_one: "{{count}} آئٹم",
+    itemCount_other: "{{count}} آئٹم",
+    deleteMessage: "اس سے بنی لسٹیں ویسی ہی رہیں گی۔",
+    emptyTitle: "ابھی آپ کا کوئی ٹیمپلیٹ نہیں",
+    emptyMessage: "کوئی لسٹ کھول کر ”اپنا ٹیمپلیٹ بنائیں“ چنیں تاکہ اگلی شادی میں کام آئے۔",
+    openLists: "لسٹ چنیں",
+  },
+  errors: {
+    checklist_full: "ایک لسٹ میں زیادہ سے زیادہ 500 آئٹم ہو سکتے ہیں۔",
+    too_many_checklist_templates: "زیادہ سے زیادہ 50 ٹیمپلیٹ رکھ سکتے ہیں۔ پہلے ایک حذف کریں۔",
+  },
+};

@@ -7,7 +7,7 @@ import { FormScreen } from "@/components/form/FormScreen";
 import { TextField } from "@/components/form/TextField";
 import { Screen } from "@/components/layout/Screen";
 import { QueryView } from "@/components/states/QueryView";
-import { type Country, phoneFormats } from "@/constants/countries";
+import { phoneFormats } from "@/constants/countries";
 import { languageNames, languages } from "@/constants/languages";
 import { limits } from "@/constants/limits";
 import { useAccount } from "@/hooks/useAccount";
@@ -18,19 +18,7 @@ import { getServices } from "@/services/registry";
 import { useRecord } from "@/sync/hooks";
 import { queueUpsert } from "@/sync/session";
 import type { Client, ClientKind } from "@/utils/ledger";
-import { parsePhone } from "@/utils/phone";
-import { optionalText, requiredText, withErrorCode } from "@/utils/validation";
-
-function optionalPhone(country: Country): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .trim()
-    .refine(
-      (text) => text === "" || parsePhone(text, country) !== null,
-      withErrorCode("invalid_client_phone"),
-    )
-    .transform((text) => parsePhone(text, country));
-}
+import { optionalPhone, optionalText, requiredText } from "@/utils/validation";
 
 export default function ClientFormScreen({ route, navigation }: ScreenProps<"ClientForm">): ReactElement {
   const { t } = useTranslation();

@@ -1,3 +1,5 @@
 import type { EntityDefinition } from "@/sync/types";
 
-export const deliverable: EntityDefinition = { migrations: [] };
+export const deliverable: EntityDefinition = {
+  migrations: ["CREATE INDEX deliverable_project_idx ON deliverable (data ->> 'projectId')"],
+};

@@ -12,6 +12,7 @@ use crate::{
         bookings::{self, Booking, BookingSource, BookingStatus, CalendarEvent, NewBooking, Period},
         notifications::{NewNotification, NotificationCategory, NotificationTarget},
         profiles::queries::find_visible_user,
+        projects,
     },
     http::AuthenticatedUser,
     state::AppState,
@@ -238,6 +239,9 @@ async fn notify_party(
     kind: &'static str,
     addressee: &UserSummary,
 ) -> ApiResult<()> {
+    if let Some(event_id) = request.project_event_id {
+        projects::service::record_request_change(transaction, event_id).await?;
+    }
     let actor = if addressee.id == request.sender.id {
         &request.recipient
     } else {

@@ -51,10 +51,7 @@ pub async fn add_event(
     Ok(())
 }
 
-pub fn to_calendar_event<'a>(
-    owner: &AuthenticatedUser,
-    input: &'a NewProjectEvent,
-) -> CalendarEvent<'a> {
+pub fn to_calendar_event<'a>(owner: &AuthenticatedUser, input: &'a NewProjectEvent) -> CalendarEvent<'a> {
     CalendarEvent {
         id: input.id,
         event: &input.event,

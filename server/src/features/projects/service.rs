@@ -130,3 +130,11 @@ pub async fn handle_booking_change(
     }
     Ok(())
 }
+
+/// Call it after every write to a hire request for `event_id`, because the project lists the unanswered ones.
+pub async fn record_request_change(transaction: &mut WriteTransaction, event_id: Uuid) -> ApiResult<()> {
+    if let Some(event) = events::find_event_owner(transaction, event_id).await? {
+        transaction.record_change(event.owner_id, Entity::Project, event.project_id);
+    }
+    Ok(())
+}

@@ -42,6 +42,19 @@ pub struct ProjectEvent {
     /// One entry per person, whether or not `crew` fills it.
     pub needed_roles: Vec<CrewRole>,
     pub crew: Vec<ProjectCrewMember>,
+    pub requests: Vec<PendingCrewRequest>,
+}
+
+/// A hire request for the event that has no answer yet.
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PendingCrewRequest {
+    pub id: Uuid,
+    #[serde(skip)]
+    pub event_id: Uuid,
+    pub name: String,
+    pub logo_id: Option<Uuid>,
+    pub role: CrewRole,
 }
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -145,6 +158,7 @@ async fn list_events_by_project(
     let rows = records::list_events(connection, project_ids).await?;
     let event_ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
     let mut crew_by_event = records::list_crew_by_event(connection, &event_ids).await?;
+    let mut requests = records::list_pending_requests(connection, &event_ids).await?;
     let mut events_by_project: HashMap<Uuid, Vec<ProjectEvent>> = HashMap::new();
     for row in rows {
         events_by_project
@@ -156,6 +170,9 @@ async fn list_events_by_project(
                 ends_at: row.ends_at,
                 needed_roles: row.needed_roles,
                 crew: crew_by_event.remove(&row.id).unwrap_or_default(),
+                requests: requests
+                    .extract_if(.., |request| request.event_id == row.id)
+                    .collect(),
             });
     }
     Ok(events_by_project)

@@ -62,7 +62,7 @@ const TRADITIONS: [(&str, &[EventDefinition]); 5] = [
         "hindu_north",
         &[
             define_event("sagai", -3, (19, 22), SMALL_CREW),
-            define_event("mehndi", -2, (16, 20), SMALL_CREW),
+            define_event("mehndi", -2, (16, 20), MEDIUM_CREW),
             define_event("haldi", -1, (10, 13), MEDIUM_CREW),
             define_event("sangeet", -1, (19, 0), MEDIUM_CREW),
             define_event("wedding", 0, (18, 4), LARGE_CREW),
@@ -109,6 +109,8 @@ pub struct WeddingTemplate {
 pub struct WeddingTemplateEvent {
     pub key: String,
     pub name: String,
+    /// Whether studios usually cover it. Small events at home are often left out.
+    pub is_usual: bool,
     /// Days after the wedding day, which has 0.
     pub day_offset: i32,
     pub start_time: LocalTime,
@@ -155,6 +157,7 @@ pub(super) fn list_wedding_templates(language: Language) -> Vec<WeddingTemplate>
     let build_event = |event: &EventDefinition| WeddingTemplateEvent {
         key: event.key.to_owned(),
         name: get_event_name(event.key, language),
+        is_usual: event.roles != SMALL_CREW,
         day_offset: event.day_offset,
         start_time: build_time(event.hours.0),
         end_time: build_time(event.hours.1),

@@ -32,7 +32,7 @@ async fn send_reminder(app: &TestApp, user_id: Uuid, text: &str) {
     send_notification(app, user_id, NotificationCategory::Reminders, text).await;
 }
 
-async fn wait_for_pushes(app: &TestApp) -> Vec<SentPush> {
+pub async fn wait_for_pushes(app: &TestApp) -> Vec<SentPush> {
     let mut ticks = interval(Duration::from_millis(5));
     let poll_pushes = async {
         while app.fakes.pushes.list().is_empty() {

@@ -23,6 +23,17 @@ pub async fn lock_event(connection: &mut PgConnection, id: Uuid) -> sqlx::Result
     .await
 }
 
+pub async fn find_event_owner(connection: &mut PgConnection, id: Uuid) -> sqlx::Result<Option<EventOwner>> {
+    sqlx::query_as!(
+        EventOwner,
+        "SELECT project_id, owner_id FROM project_events event JOIN projects project ON project.id = project_id
+         WHERE event.id = $1",
+        id
+    )
+    .fetch_optional(connection)
+    .await
+}
+
 pub async fn list_event_ids(connection: &mut PgConnection, project_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "SELECT id FROM project_events WHERE project_id = $1 ORDER BY id",

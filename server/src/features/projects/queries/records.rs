@@ -11,7 +11,7 @@ use crate::{
     features::{
         bookings::Event,
         projects::{
-            sync::ProjectCrewMember,
+            sync::{PendingCrewRequest, ProjectCrewMember},
             types::{CallSheetContact, ProjectStatus},
         },
     },
@@ -162,4 +162,20 @@ pub async fn list_crew_by_event(
             });
     }
     Ok(crew_by_event)
+}
+
+pub async fn list_pending_requests(
+    connection: &mut PgConnection,
+    event_ids: &[Uuid],
+) -> sqlx::Result<Vec<PendingCrewRequest>> {
+    sqlx::query_as!(
+        PendingCrewRequest,
+        r#"SELECT request.id, project_event_id AS "event_id!", recipient.name, recipient.logo_id,
+                  request.role AS "role: _"
+           FROM hire_requests request JOIN users recipient ON recipient.id = recipient_id
+           WHERE project_event_id = ANY($1) AND status = 'sent' ORDER BY request.created_at, request.id"#,
+        event_ids,
+    )
+    .fetch_all(connection)
+    .await
 }
