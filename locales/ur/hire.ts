@@ -5,7 +5,7 @@ export const hire: typeof english = {
   search: {
     freeCrew: "فارغ کریو",
     freeCrewHint: "دیکھیں آپ کی تاریخ پر کون فارغ ہے",
-    crewFor: "{{event}} کے لیے کریو",
+    crewFor: "کریو برائے {{event}}",
     eventDate: "تقریب کی تاریخ",
     changeDate: "تاریخ بدلیں",
     byName: "نام سے تلاش کریں",
@@ -38,8 +38,8 @@ export const hire: typeof english = {
     },
   },
   studios: {
-    search: "{{city}} میں اسٹوڈیو تلاش کریں",
-    emptyTitle: "{{city}} میں ابھی کوئی اسٹوڈیو نہیں",
+    search: "شہر {{city}} میں اسٹوڈیو تلاش کریں",
+    emptyTitle: "ابھی {{city}} میں کوئی اسٹوڈیو نہیں",
     emptyMessage: "جو اسٹوڈیو لمحہ پر آئیں گے، یہاں نظر آئیں گے۔",
     changeCity: "دوسرا شہر چنیں",
   },
@@ -76,7 +76,7 @@ export const hire: typeof english = {
     fee: "آپ کی طرف سے فیس",
     message: "نوٹ",
     messagePlaceholder: "کیا ساتھ لانا ہے اور کب پہنچنا ہے",
-    sentToast: "{{name}} کو درخواست بھیج دی گئی",
+    sentToast: "درخواست {{name}} کو بھیج دی گئی",
   },
   requests: {
     title: "کام کی درخواستیں",

@@ -1,7 +1,7 @@
 _version: 2
 hire_requests.received.title:
   en: "Hire request from %{name}"
-  ur: "%{name} کی طرف سے کام کی درخواست"
+  ur: "کام کی درخواست، %{name} کی طرف سے"
   hi: "%{name} की ओर से काम की रिक्वेस्ट"
 hire_requests.received.body:
   en: "%{event} on %{date}, for %{fee}."
@@ -9,7 +9,7 @@ hire_requests.received.body:
   hi: "%{date} को %{event}, फ़ीस %{fee}।"
 hire_requests.accepted.title:
   en: "%{name} accepted your request"
-  ur: "%{name} نے آپ کی درخواست قبول کر لی"
+  ur: "آپ کی درخواست %{name} نے قبول کر لی"
   hi: "%{name} ने आपकी रिक्वेस्ट स्वीकार कर ली"
 hire_requests.accepted.body:
   en: "%{event} on %{date} is booked."
@@ -17,7 +17,7 @@ hire_requests.accepted.body:
   hi: "%{date} को %{event} की बुकिंग पक्की हो गई।"
 hire_requests.declined.title:
   en: "%{name} declined your request"
-  ur: "%{name} نے معذرت کر لی"
+  ur: "آپ کی درخواست پر %{name} نے معذرت کر لی"
   hi: "%{name} ने मना कर दिया"
 hire_requests.declined.body:
   en: "See who else is free for %{event} on %{date}."
@@ -25,7 +25,7 @@ hire_requests.declined.body:
   hi: "देखें %{date} को %{event} के लिए और कौन खाली है।"
 hire_requests.cancelled.title:
   en: "%{name} cancelled a hire request"
-  ur: "%{name} نے درخواست واپس لے لی"
+  ur: "کام کی درخواست %{name} نے واپس لے لی"
   hi: "%{name} ने रिक्वेस्ट वापस ले ली"
 hire_requests.cancelled.body:
   en: "%{event} on %{date} no longer needs your answer."
@@ -33,7 +33,7 @@ hire_requests.cancelled.body:
   hi: "%{date} को %{event} के लिए अब आपके जवाब की ज़रूरत नहीं।"
 hire_requests.changed.title:
   en: "%{name} changed a hire request"
-  ur: "%{name} نے درخواست میں تبدیلی کی"
+  ur: "کام کی درخواست میں %{name} نے تبدیلی کی"
   hi: "%{name} ने रिक्वेस्ट में बदलाव किया"
 hire_requests.changed.body:
   en: "Check the new details of %{event} on %{date}."
@@ -45,5 +45,5 @@ hire_requests.expired.title:
   hi: "आपकी रिक्वेस्ट का समय निकल गया"
 hire_requests.expired.body:
   en: "%{name} did not reply about %{event} on %{date}."
-  ur: "%{name} نے %{date} کو %{event} کے لیے جواب نہیں دیا۔"
+  ur: "%{date} کو %{event} کے لیے %{name} نے جواب نہیں دیا۔"
   hi: "%{name} ने %{date} को %{event} के लिए जवाब नहीं दिया।"

@@ -5,5 +5,5 @@ reviews.received.title:
   hi: "आपको नया रिव्यू मिला है"
 reviews.received.body:
   en: "%{name} rated you %{stars} out of 5."
-  ur: "%{name} نے آپ کو 5 میں سے %{stars} ستارے دیے۔"
+  ur: "آپ کو %{name} نے 5 میں سے %{stars} ستارے دیے۔"
   hi: "%{name} ने आपको 5 में से %{stars} स्टार दिए।"
