@@ -1,1 +1,37 @@
-export const hub = { errors: {} };
+export const hub = {
+  next: "Next · {{when}}",
+  now: "Happening now",
+  crewConfirmed_one: "{{count}} crew confirmed",
+  crewConfirmed_other: "{{count}} crew confirmed",
+  noEvent: {
+    status: "Calendar",
+    title: "Nothing booked yet",
+    detail: "Add your next shoot.",
+  },
+  toCollect: "To collect",
+  toPay: "To pay crew",
+  clashes_one: "{{count}} clash",
+  clashes_other: "{{count}} clashes",
+  overdue_one: "{{count}} overdue",
+  overdue_other: "{{count}} overdue",
+  sections: {
+    work: "Work",
+    money: "Money and papers",
+    followUp: "Keeping track",
+    records: "Gear and records",
+  },
+  rows: {
+    Calendar: "Calendar",
+    Projects: "Projects",
+    BookingRequests: "Booking requests",
+    Khata: "Khata",
+    Quotations: "Quotations",
+    Agreements: "Agreements",
+    Checklists: "Checklists and shot lists",
+    Deliverables: "Deliverables",
+    Reminders: "Reminders",
+    MyGear: "My Gear",
+    Reports: "Reports & Backup",
+  },
+  errors: {},
+};
