@@ -1,10 +1,11 @@
 import "intl-pluralrules";
 
-import { createInstance } from "i18next";
+import { createInstance, type PostProcessorModule } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import type { Language } from "@/constants/languages";
+import { type Language, languageDirections } from "@/constants/languages";
 import type { translation } from "@/locales/en";
+import { markDirection } from "@/utils/text";
 
 export type Translation = typeof translation;
 
@@ -21,14 +22,25 @@ const translationLoaders: Record<Language, () => Translation> = {
   hi: () => require("@/locales/hi").translation,
 };
 
+const directionMarker: PostProcessorModule = {
+  type: "postProcessor",
+  name: "markDirection",
+  process: (text, _key, options) =>
+    markDirection(text, languageDirections[(options.lng ?? i18n.language) as Language]),
+};
+
 export const i18n = createInstance();
 
 // React Native renders text, not markup. HTML templates escape for themselves.
-void i18n.use(initReactI18next).init({
-  lng: "en",
-  resources: { en: { translation: translationLoaders.en() } },
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(initReactI18next)
+  .use(directionMarker)
+  .init({
+    postProcess: directionMarker.name,
+    lng: "en",
+    resources: { en: { translation: translationLoaders.en() } },
+    interpolation: { escapeValue: false },
+  });
 
 export function loadTranslation(language: Language): Translation {
   const translation = translationLoaders[language]();

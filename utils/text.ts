@@ -2,6 +2,7 @@ import type { LayoutDirection } from "@/constants/languages";
 
 export type Script = "latin" | "devanagari" | "arabic";
 
+const DIRECTION_MARKS: Record<LayoutDirection, string> = { ltr: "\u200e", rtl: "\u200f" };
 const ARABIC_LETTER = /[\u0600-\u06ff\u0750-\u077f\ufb50-\ufdff\ufe70-\ufefc]/;
 const DEVANAGARI_LETTER = /[\u0900-\u097f]/;
 const FIRST_LETTER = /[a-z\u00c0-\u024f\u0621-\u064a\u066e-\u06d3\u0900-\u0963]/i;
@@ -16,9 +17,17 @@ export function detectScript(text: string): Script {
   return DEVANAGARI_LETTER.test(text) ? "devanagari" : "latin";
 }
 
-/** Returns the direction of the first letter. Text without letters is left to right. */
+/** Returns the direction of a leading direction mark, or else of the first letter. Text without letters is left to right. */
 export function detectDirection(text: string): LayoutDirection {
+  if (text.startsWith(DIRECTION_MARKS.ltr)) return "ltr";
+  if (text.startsWith(DIRECTION_MARKS.rtl)) return "rtl";
   return ARABIC_LETTER.test(FIRST_LETTER.exec(text)?.[0] ?? "") ? "rtl" : "ltr";
+}
+
+/** Keeps a sentence in `direction` when it starts with a name in a script of the other direction. */
+export function markDirection(sentence: string, direction: LayoutDirection): string {
+  const isMixed = ARABIC_LETTER.test(sentence) && detectDirection(sentence) !== direction;
+  return isMixed ? DIRECTION_MARKS[direction] + sentence : sentence;
 }
 
 /** Splits `text` into runs that each need one font. */
