@@ -29,7 +29,8 @@ export function QuotationHeadline({ quotation }: { quotation: Quotation }): Reac
     if (status !== "sent") return null;
     if (!quotation.publicToken) return t("quotations.detail.linkWithdrawn");
     if (!openedAt) return t("quotations.detail.notOpened");
-    return t("quotations.detail.opened", { time: formatTimeAgo(openedAt, timeZone) });
+    const time = formatTimeAgo(openedAt, timeZone).replace(/^[A-Z]/, (letter) => letter.toLowerCase());
+    return t("quotations.detail.opened", { time });
   }
 
   function describeStanding(): string {

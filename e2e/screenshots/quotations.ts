@@ -38,6 +38,18 @@ export const screenshots: ScreenshotDefinition[] = [
       await page.getByRole("button", { name: t("common.save"), exact: true }).click();
     },
   },
+  {
+    name: "form-packages",
+    route: "QuotationForm",
+    account,
+    steps: ({ page, t }) => page.getByRole("button", { name: t("quotations.form.addPackage") }).click(),
+  },
+  {
+    name: "link-languages",
+    account,
+    url: buildUrl("Mahnoor & Usman", "decline"),
+    steps: ({ page }) => page.locator("summary").click(),
+  },
   { name: "link", account, url: buildUrl("Mahnoor & Usman") },
   { name: "link-change", account, url: buildUrl("عائشہ اور حمزہ", "change") },
   { name: "link-accepted", account: "jaipur-studio", url: buildUrl("अनन्या और विवान") },

@@ -55,7 +55,7 @@ export const quotations = {
     emptyProject: "This project has no quotation yet.",
   },
   detail: {
-    opened: "opened: {{time}}",
+    opened: "opened {{time}}",
     notOpened: "not opened yet",
     linkWithdrawn: "link withdrawn",
     acceptedBy: "Accepted by {{name}}",

@@ -102,9 +102,9 @@ export const quotations: typeof english = {
       confirm: "वापस लें",
     },
     delete: {
-      title: "यह कोटेशन हटा दें?",
+      title: "यह कोटेशन डिलीट कर दें?",
       message: "इसका लिंक भी बंद हो जाएगा। इसे वापस नहीं लाया जा सकेगा।",
-      confirm: "हटाएँ",
+      confirm: "डिलीट करें",
     },
   },
   form: {

@@ -70,8 +70,8 @@ export const quotations: typeof english = {
       "یہ بیک اپ سے آئی نقل ہے جو بدلی نہیں جا سکتی اور اس کا لنک نہیں۔ نئی پیشکش کے لیے اس کی کاپی بنائیں۔",
   },
   actions: {
-    sharePdf: "PDF بھیجیں",
-    pdfLanguage: "PDF کی زبان",
+    sharePdf: "پی ڈی ایف بھیجیں",
+    pdfLanguage: "پی ڈی ایف کی زبان",
     shareLink: "لنک بھیجیں",
     offerAgain: "دوبارہ پیش کریں",
     setUp: "پروجیکٹ بنائیں",
@@ -79,7 +79,7 @@ export const quotations: typeof english = {
     makeAgreement: "معاہدہ بنائیں",
     makeAgreementHint: "گاہک کے دستخط کے لیے تحریر بنائیں",
     markSent: "بھیجی ہوئی درج کریں",
-    markSentHint: "اگر لنک کے بجائے PDF بھیجی ہے",
+    markSentHint: "اگر لنک کے بجائے پی ڈی ایف بھیجی ہے",
     recordAcceptance: "منظوری درج کریں",
     recordAcceptanceHint: "اگر انہوں نے فون پر یا مل کر ہاں کی ہے",
     preview: "دیکھیں گاہک کو کیا نظر آتا ہے",
@@ -104,9 +104,9 @@ export const quotations: typeof english = {
       confirm: "واپس لیں",
     },
     delete: {
-      title: "یہ کوٹیشن حذف کر دیں؟",
+      title: "یہ کوٹیشن ڈیلیٹ کر دیں؟",
       message: "اس کا لنک بھی بند ہو جائے گا۔ یہ واپس نہیں آ سکے گی۔",
-      confirm: "حذف کریں",
+      confirm: "ڈیلیٹ کریں",
     },
   },
   form: {
@@ -153,7 +153,7 @@ export const quotations: typeof english = {
     quotation_not_open: "یہ کوٹیشن جواب کے انتظار میں نہیں۔",
     quotation_not_accepted: "گاہک نے ابھی یہ کوٹیشن منظور نہیں کی۔",
     quotation_revised: "یہ کوٹیشن ابھی بدلی ہے۔ دیکھ کر دوبارہ کوشش کریں۔",
-    quotation_needs_connection: "اس کے لیے انٹرنیٹ چاہیے۔ PDF اب بھی بھیجی جا سکتی ہے۔",
+    quotation_needs_connection: "اس کے لیے انٹرنیٹ چاہیے۔ پی ڈی ایف اب بھی بھیجی جا سکتی ہے۔",
     quotation_not_synced: "آپ کی آخری تبدیلی اکاؤنٹ تک نہیں پہنچی۔ پہلے اسے دیکھ لیں۔",
   },
 };

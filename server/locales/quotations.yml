@@ -1,15 +1,15 @@
 _version: 2
 quotations.accepted.title:
   en: "%{client} accepted %{number}"
-  ur: "%{client} نے %{number} منظور کر لی"
+  ur: "گاہک %{client} نے %{number} منظور کر لی"
   hi: "%{client} ने %{number} मंज़ूर किया"
 quotations.accepted.body:
   en: "Agreed at %{total}. Set up the project and Khata next."
-  ur: "%{total} طے ہو گئے۔ اب پروجیکٹ اور کھاتہ بنا لیں۔"
+  ur: "بات %{total} میں طے ہوئی۔ اب پروجیکٹ اور کھاتہ بنا لیں۔"
   hi: "%{total} तय हुए। अब प्रोजेक्ट और खाता बना लें।"
 quotations.declined.title:
   en: "%{client} declined %{number}"
-  ur: "%{client} نے %{number} سے معذرت کر لی"
+  ur: "گاہک %{client} نے %{number} سے معذرت کر لی"
   hi: "%{client} ने %{number} के लिए मना किया"
 quotations.declined.body:
   en: "You can edit it and offer it again at the same link."
@@ -17,7 +17,7 @@ quotations.declined.body:
   hi: "आप इसे बदलकर उसी लिंक पर दोबारा भेज सकते हैं।"
 quotations.change_requested.title:
   en: "%{client} asked for a change"
-  ur: "%{client} نے تبدیلی مانگی ہے"
+  ur: "گاہک %{client} نے تبدیلی مانگی ہے"
   hi: "%{client} ने बदलाव माँगा है"
 quotations.change_requested.body:
   en: "Open %{number} to read their message."
@@ -25,7 +25,7 @@ quotations.change_requested.body:
   hi: "उनका मैसेज पढ़ने के लिए %{number} खोलें।"
 quotations.copied.title:
   en: "%{original} was already accepted"
-  ur: "%{original} پہلے ہی منظور ہو چکی تھی"
+  ur: "کوٹیشن %{original} پہلے ہی منظور ہو چکی تھی"
   hi: "%{original} पहले ही मंज़ूर हो चुका था"
 quotations.copied.body:
   en: "It stays as accepted. Your changes are saved as the draft %{number}."

@@ -19,6 +19,9 @@ export interface QuotationDocument {
   language: Language;
 }
 
+/** Longer terms take the page's width, and may continue on the next page. */
+const MAX_COLUMN_TERMS_LENGTH = 400;
+
 export function buildQuotationPdf(document: QuotationDocument): PdfContent {
   const { quotation, owner, language } = document;
   const t = getTranslator(language);
@@ -106,7 +109,7 @@ function renderSums({ quotation, language }: QuotationDocument): Html {
   const t = getTranslator(language);
   const renderRow = ({ label, detail, amount }: AmountLine, isTotal = false): Html =>
     html`<tr class="${clsx({ total: isTotal })}">
-      <td>${label} ${detail && html`<span class="secondary nowrap">${detail}</span>`}</td>
+      <td>${label}${detail && html`<span class="secondary"> · ${detail}</span>`}</td>
       <td class="numeric">${renderFigure(formatMoney(amount, quotation.currency))}</td>
     </tr>`;
   const instalmentRows = listInstalmentLines(quotation, language).map((line) => renderRow(line));
@@ -134,7 +137,9 @@ function renderClosing({ quotation, owner: { paymentDetails }, language }: Quota
     <h2>${t("quotations.terms")}</h2>
     <p class="user-text" dir="auto">${quotation.terms}</p>
   </section>`;
-  return html`${quotation.terms && terms} ${renderPaymentDetails(paymentDetails, language)}
+  const sections = [quotation.terms && terms, renderPaymentDetails(paymentDetails, language)];
+  const fitsColumn = quotation.terms.length <= MAX_COLUMN_TERMS_LENGTH;
+  return html`${fitsColumn ? html`<div class="columns unbroken">${sections}</div>` : sections}
     <p class="secondary">
       ${taxNumber && html`${t("quotations.pdf.taxNumber")}: ${renderUserText(taxNumber)} · `}
       ${t("quotations.pdf.notAnInvoice")}

@@ -2,7 +2,10 @@ import { lightColors as colors } from "@/constants/theme";
 
 // With `line-height: normal`, each line is as tall as its fonts need, which Nastaliq depends on.
 export const PRINT_STYLES = `
-@page { size: A4; margin: 14mm; }
+@page {
+  size: A4; margin: 14mm;
+  @bottom-center { content: counter(page) " / " counter(pages); direction: ltr; font: 8pt Inter; color: ${colors.secondary}; }
+}
 * { box-sizing: border-box; margin: 0; }
 body {
   color: ${colors.text};
@@ -24,7 +27,7 @@ h1 { font-size: 15pt; color: ${colors.gold}; }
 h2 { margin-bottom: 4pt; font-size: 9pt; color: ${colors.accent}; break-after: avoid; }
 main > * { margin-top: 16pt; }
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 6pt 8pt; text-align: start; vertical-align: baseline; }
+th, td { padding: 6pt 8pt; text-align: start; vertical-align: middle; }
 th { background: ${colors.screen}; color: ${colors.secondary}; font-size: 9pt; }
 td { border-bottom: 0.5pt solid ${colors.divider}; }
 tr, .panel, .totals, .unbroken { break-inside: avoid; }
@@ -35,7 +38,7 @@ tr, .panel, .totals, .unbroken { break-inside: avoid; }
 .secondary { color: ${colors.secondary}; font-size: 9pt; }
 .large { font-size: 14pt; font-weight: 700; }
 .amount { font-size: 24pt; font-weight: 700; }
-.columns { display: flex; gap: 18pt; }
+.columns { display: flex; align-items: flex-start; gap: 18pt; }
 .columns > * { flex: 1; }
 .tiles { display: flex; flex-wrap: wrap; gap: 8pt; }
 .tiles > * { flex: 1 1 22%; }

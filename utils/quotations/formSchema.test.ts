@@ -56,3 +56,14 @@ test("reports a quantity that is not a whole number", () => {
 test("renews a validity date that has passed", () => {
   expect(convertToValues(buildQuotation({ validUntil: "2027-02-28" }), TODAY).validUntil).toBe("2027-03-15");
 });
+
+test("keeps a preset's shares when the total of a saved quotation changes", () => {
+  const savedInstalments = [40_000, 24_000, 16_000].map(
+    (amount) => ({ milestone: "booking", dueDate: null, amount }) as const,
+  );
+  const { instalments } = convertToValues(buildQuotation({ instalments: savedInstalments }), TODAY);
+
+  const { output } = validateForm({ instalments, discount: "10000" });
+
+  expect(output?.instalments.map(({ amount }) => amount)).toEqual([35_000, 21_000, 14_000]);
+});

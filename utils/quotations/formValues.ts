@@ -3,7 +3,7 @@ import type { Language } from "@/constants/languages";
 import { addDays, type IsoDate } from "@/utils/dates";
 import { createEventValues, type EventValues } from "@/utils/events";
 import { parseAmount } from "@/utils/money";
-import type { InstalmentShare, Milestone } from "@/utils/quotations/instalments";
+import { findPreset, type InstalmentShare, type Milestone } from "@/utils/quotations/instalments";
 import type { Quotation } from "@/utils/quotations/quotation";
 import { formatTaxRate, parseTaxRate, type Pricing } from "@/utils/quotations/totals";
 
@@ -89,9 +89,13 @@ export function createEmptyValues(
   };
 }
 
-/** A validity date that has passed is renewed. */
+/** A validity date that has passed is renewed, and instalments in a preset's shares follow the total again. */
 export function convertToValues(quotation: Quotation, today: IsoDate): QuotationValues {
   const { clientId, projectId, bookingId, title, discount, validUntil } = quotation;
+  const preset = findPreset(
+    quotation.instalments.map(({ amount }) => amount),
+    quotation.total,
+  );
   return {
     ...createEmptyValues(quotation, today, quotation),
     ...(validUntil >= today && { validUntil }),
@@ -102,8 +106,12 @@ export function convertToValues(quotation: Quotation, today: IsoDate): Quotation
     events: quotation.events.map(createEventRow),
     items: quotation.items.map(createItemRow),
     discount: discount ? String(discount) : "",
-    instalments: quotation.instalments.map((instalment) =>
-      createInstalmentRow({ ...instalment, amount: String(instalment.amount) }),
+    instalments: quotation.instalments.map((instalment, index) =>
+      createInstalmentRow({
+        ...instalment,
+        amount: String(instalment.amount),
+        percent: preset?.[index] ?? null,
+      }),
     ),
   };
 }

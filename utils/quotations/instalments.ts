@@ -31,6 +31,14 @@ export function computeInstalmentAmounts(shares: readonly InstalmentShare[], tot
   return [...amounts, amounts.reduce((balance, amount) => balance - amount, total)];
 }
 
+/** Returns the preset that splits `total` into exactly `amounts`. */
+export function findPreset(amounts: readonly number[], total: number): readonly number[] | undefined {
+  return INSTALMENT_PRESETS.find((percentages) => {
+    const shares = percentages.map((percent) => ({ percent, amount: "" }));
+    return computeInstalmentAmounts(shares, total).join() === amounts.join();
+  });
+}
+
 /** Returns the explicit due date, or else the date of the event that the milestone names. */
 export function findDueDate(
   { milestone, dueDate }: Schemas["Instalment"],

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
 import { AmountField } from "@/components/form/AmountField";
@@ -18,6 +19,7 @@ import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";
 import { limits } from "@/constants/limits";
+import { sizes } from "@/constants/theme";
 import { formatMoney, parseAmount } from "@/utils/money";
 import { computeItemAmount, createItemRow, isItemBlank } from "@/utils/quotations/formValues";
 import { isolateLeftToRight } from "@/utils/text";
@@ -113,7 +115,17 @@ function ItemRow({ form, index }: QuotationRowProps): ReactElement {
         <TextField label={t("quotations.item.qty")} inputMode="numeric" selectTextOnFocus {...qty} />
         <AmountField label={t("quotations.item.unitPrice")} currency={currency} {...unitPrice} />
       </Columns>
-      <TextField label={t("quotations.item.details")} isOptional multiline {...details} />
+      <TextField
+        label={t("quotations.item.details")}
+        isOptional
+        multiline
+        style={styles.details}
+        {...details}
+      />
     </CollapsibleRow>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { minHeight: sizes.row },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
+import { Icon } from "@/components/Icon";
 import { ClientField } from "@/components/khata/ClientField";
 import type { QuotationFormProps } from "@/components/quotations/form/quotationForm";
 import { useRecord, useRecords } from "@/sync/hooks";
@@ -49,6 +50,7 @@ export function RecipientFields({ form, isSent }: QuotationFormProps & { isSent:
         <TextField
           label={t("quotations.client")}
           readOnly
+          trailing={<Icon name="lock-closed" color="secondary" />}
           {...form.bindField("clientId")}
           value={client?.name ?? ""}
         />

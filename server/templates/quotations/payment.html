@@ -8,7 +8,7 @@
   </div>
   {%- endfor %}
   {%- if let Some(upi_url) = payment.upi_url %}
-  <a class="button primary" href="{{ upi_url }}">{{ page.translate_with("quotations.payment.pay_by_upi", "amount", payment.first_amount) }}</a>
+  <a class="button primary" href="{{ upi_url }}">{{ page.translate_with("quotations.payment.pay_by_upi", "amount", crate::features::links::isolate_text(&payment.first_amount.to_string())) }}</a>
   {%- endif %}
   <p class="secondary small">{{ page.translate("quotations.payment.caution") }}</p>
 </section>

@@ -83,7 +83,8 @@ fn parse_edit(owner_id: Uuid, operation: &Operation) -> ApiResult<Edit> {
     })
 }
 
-/// A changed offer that was sent before awaits an answer again, as a new revision at the same link.
+/// After sending, a changed offer awaits an answer again as a new revision at the same link. So does
+/// an unchanged one that the owner saves after the client declined it.
 async fn update_quotation(
     transaction: &mut WriteTransaction,
     user: &AuthenticatedUser,
@@ -95,7 +96,10 @@ async fn update_quotation(
         return Err(CLIENT_LOCKED.into());
     }
     store_edit(transaction, stored.id, stored.number, None, edit).await?;
-    if was_sent && !stored.has_same_offer(&edit.payload) {
+    let follows_decline = stored
+        .answered_at
+        .is_some_and(|declined_at| declined_at <= edit.updated_at);
+    if was_sent && (follows_decline || !stored.has_same_offer(&edit.payload)) {
         let status = get_unanswered_status(edit.payload.valid_until, user.get_today(transaction.now()));
         status::start_revision(transaction, stored.id, status).await?;
         publish_change(transaction, user.id, stored.id).await?;

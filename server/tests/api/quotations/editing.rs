@@ -135,6 +135,16 @@ async fn offers_a_declined_quotation_again_after_an_edit(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
+async fn offers_a_declined_quotation_again_unchanged(pool: PgPool) {
+    let fixture = Fixture::with_sent(pool, json!({})).await;
+    fixture.answer("decline", 1, "").await;
+
+    fixture.save(json!({})).await;
+
+    assert_eq!(fixture.get_record().await["status"], "sent");
+}
+
+#[sqlx::test(migrations = false)]
 async fn rejects_a_new_client_for_a_sent_quotation(pool: PgPool) {
     let fixture = Fixture::with_sent(pool, json!({})).await;
     let client_id = create_client(&fixture.studio, "Zara Sheikh").await;
