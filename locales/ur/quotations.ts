@@ -70,7 +70,7 @@ export const quotations: typeof english = {
       "یہ بیک اپ سے آئی نقل ہے جو بدلی نہیں جا سکتی اور اس کا لنک نہیں۔ نئی پیشکش کے لیے اس کی کاپی بنائیں۔",
   },
   actions: {
-    sharePdf: "پی ڈی ایف بھیجیں",
+    sharePdf: "پی ڈی ایف",
     pdfLanguage: "پی ڈی ایف کی زبان",
     shareLink: "لنک بھیجیں",
     offerAgain: "دوبارہ پیش کریں",

@@ -16,9 +16,14 @@
 .language-menu summary::after { content: ""; width: 7px; height: 7px; border: solid; border-width: 0 1.5px 1.5px 0; transform: translateY(-2px) rotate(45deg); }
 .language-menu .languages {
   position: absolute; z-index: 1; top: 52px; inset-inline-end: 0; flex-direction: column; min-width: 132px;
-  border-radius: 12px; overflow: hidden; background: var(--card); box-shadow: 0 4px 12px rgb(0 0 0 / 22%); font-size: 1rem;
+  border-radius: 12px; overflow: hidden; background: var(--card); box-shadow: 0 4px 12px rgb(0 0 0 / 22%);
+  font-family: inherit; font-size: 1rem;
 }
 .language-menu .languages [aria-current] { background: var(--chip); box-shadow: none; }
+@media (max-width: 359px) {
+  .issuer { gap: 8px; }
+  .issuer-name { font-size: 0.9375rem; }
+}
 
 .link-page .summary-card { gap: 4px; }
 .link-page h1 { font-size: 1.375rem; }

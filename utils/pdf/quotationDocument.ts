@@ -140,7 +140,7 @@ function renderClosing({ quotation, owner: { paymentDetails }, language }: Quota
   const sections = [quotation.terms && terms, renderPaymentDetails(paymentDetails, language)];
   const fitsColumn = quotation.terms.length <= MAX_COLUMN_TERMS_LENGTH;
   return html`${fitsColumn ? html`<div class="columns unbroken">${sections}</div>` : sections}
-    <p class="secondary">
+    <p class="secondary footnote">
       ${taxNumber && html`${t("quotations.pdf.taxNumber")}: ${renderUserText(taxNumber)} · `}
       ${t("quotations.pdf.notAnInvoice")}
     </p>`;

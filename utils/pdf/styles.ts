@@ -36,6 +36,7 @@ tr, .panel, .totals, .unbroken { break-inside: avoid; }
 .figure { font-variant-numeric: tabular-nums; }
 .user-text { white-space: pre-wrap; }
 .secondary { color: ${colors.secondary}; font-size: 9pt; }
+.footnote { break-before: avoid; }
 .large { font-size: 14pt; font-weight: 700; }
 .amount { font-size: 24pt; font-weight: 700; }
 .columns { display: flex; align-items: flex-start; gap: 18pt; }
