@@ -19,7 +19,7 @@ pub enum Concept {
     /// A report, promise or enquiry instead of a request: "paid", "bhej dunga", "how much".
     Statement,
     Negation,
-    /// Turns a negation into a demand: "unless", "warna".
+    /// Makes a demand even of a negation or a question: "unless", "warna", "kab".
     Condition,
 
     /// Money paid before work: "advance", "token money", "bayana".
@@ -28,14 +28,20 @@ pub enum Concept {
     InAdvance,
     /// Puts the payment before the work: "first", "pehle", "to reserve".
     Precondition,
+    /// Pressure, or a deal that is still to come: "today", "slot", "lens".
+    Inducement,
+    /// Work that is already done: "pending", "last week", "pichle".
+    Debt,
     /// Sending goods, which a fraudulent seller promises after payment: "courier".
     Shipping,
     /// The second word of "advance payment".
     Payment,
-    /// A verb of paying or a payment service: "transfer", "JazzCash".
+    /// A verb of paying or a payment service: "pay", "JazzCash".
     Pay,
-    /// "Money", "rupees", "5k", "half".
+    /// "Money", "rupees", "5k".
     Money,
+    /// "5000" or "half", which is money only if something is sent or paid.
+    Quantity,
     /// Something other than money that is sent, counted or given early: "photos", "notice".
     NonMonetary,
 
@@ -44,17 +50,21 @@ pub enum Concept {
     /// A secret whatever the context: "UPI PIN", "CVV".
     Credential,
     Code,
-    /// "PIN" or "password", which is a secret only beside an `Account` or `Sms` term.
+    /// "PIN" or "password", which is a secret only beside an account or a message.
     AmbiguousSecret,
     /// Makes a code harmless: "dress", "postal", "gate".
     HarmlessQualifier,
     /// A number from 4 to 8, the length of a secret code.
     CodeLength,
     Digits,
+    /// The word "number".
+    NumberWord,
     /// "Bank", "login".
     Account,
     /// The message that carries a code.
     Sms,
+    /// A message that may also be an ordinary one.
+    Message,
     /// "Received", "aaya".
     Arrived,
 }

@@ -54,6 +54,10 @@ pub fn tag_words(mut words: &[String]) -> Vec<Concept> {
             Some(term) => (term.concept, term.words.len()),
             None => (tag_unlisted_word(&words[0], &words[1..]), 1),
         };
+        // In "1200 photos" the number is a count.
+        if concept == Concept::NonMonetary {
+            concepts.pop_if(|previous| *previous == Concept::Quantity);
+        }
         concepts.push(concept);
         words = &words[word_count..];
     }
@@ -78,13 +82,10 @@ fn tag_unlisted_word(word: &str, following_words: &[String]) -> Concept {
         return Concept::Other;
     };
     let is_thousands = following_words.first().is_some_and(|next| next == "k");
-    let is_count =
-        find_longest_term(following_words).is_some_and(|term| term.concept == Concept::NonMonetary);
     match number {
-        _ if is_count => Concept::Other,
         _ if is_thousands => Concept::Money,
         4..=8 => Concept::CodeLength,
-        MIN_AMOUNT..=MAX_AMOUNT => Concept::Money,
+        MIN_AMOUNT..=MAX_AMOUNT => Concept::Quantity,
         _ => Concept::Other,
     }
 }
@@ -118,6 +119,6 @@ mod tests {
 
     #[test]
     fn does_not_read_a_count_of_photos_as_money() {
-        assert!(!tag_words(&split_words("1200 photos")).contains(&Concept::Money));
+        assert!(!tag_words(&split_words("1200 photos")).contains(&Concept::Quantity));
     }
 }

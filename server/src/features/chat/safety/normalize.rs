@@ -71,7 +71,7 @@ fn fold_character(character: char) -> Option<char> {
         '\''
         | '’'
         | '\u{0300}'..='\u{036F}'
-        | '\u{064B}'..='\u{065F}'
+        | '\u{064B}'..='\u{0653}'
         | '\u{0670}'
         | '\u{0640}'
         | '\u{093C}' => None,

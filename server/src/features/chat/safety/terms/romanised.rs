@@ -7,20 +7,27 @@ pub const TERMS: Table = &[
         Other,
         "do din, do hafte, do ghante, do log, do baje, do camera, pehle din, pehle bhi, pahle bhi,
          pehle se, pahle se, pehle wala, pehle wali, pehle wale, pehle jaisa, aadha ghanta, aadhe ghante,
-         aadha din",
+         aadha din, location ka pin, zyada advance, kafi advance, bohat advance, bahut advance, ek din",
     ),
-    (Boundary, "phir, fir, phr, lekin, magar, kyunki, kyunke"),
-    (Remainder, "baki, baqaya"),
+    (
+        Boundary,
+        "phir, fir, phr, lekin, magar, kyunki, kyunke",
+    ),
+    (
+        Remainder,
+        "baki, baqaya",
+    ),
     (
         Afterwards,
-        "ke baad, k baad, baad me*, baad mai*, milne par, milne pe, delivery pe, delivery par",
+        "ke baad, k baad, baad me*, baad mai*, milne par, milne pe, delivery pe, delivery par, baad",
     ),
     (
         Send,
         "bhej*, bej, bejo, bhj*, bhaij*, bhijwa*, do, de, dein, den, dain, dena, deni, dene, dijiye,
          dijie, dijye, dedo, dedein, dedena, dedain, kar do, kr do, kardo, krdo, kar dein, kr dein,
          kar dain, kr dain, kar den, kr den, kardein, karo, kro, karein, karen, krein, krain, kijiye,
-         karwa*, krwa*, kara do, kara dein, daal*, dalwa*, likh*",
+         karwa*, krwa*, kara do, kara dein, daal*, dalwa*, likh*, jama, karna, karni, karne honge, karoge,
+         doge",
     ),
     (
         Tell,
@@ -39,7 +46,8 @@ pub const TERMS: Table = &[
          bhej dunga, bhej dungi, bhej denge, bhej doon ga, de dunga, de dungi, de denge, de doon ga,
          kar dunga, kr dunga, kar dungi, kar denge, bhejunga, bhej raha, bhej rahi, bhejta, bata diya,
          bataya, mil gaya, mil gya, mil gayi, mil gai, mil gaye, mil gae, ho gaya, ho gya, ho gayi,
-         ho chuki, ho chuka, milenge, milega, milegi, mil jayega, mil jayenge, kitna, kitni, kitne",
+         ho chuki, ho chuka, milenge, milega, milegi, mil jayega, mil jayenge, kitna, kitni, kitne,
+         courier kar diya, courier kar di, courier ho gaya",
     ),
     (
         Negation,
@@ -47,7 +55,8 @@ pub const TERMS: Table = &[
     ),
     (
         Condition,
-        "warna, wrna, jab tak, nahi to, nhi to, nahi diya to, nahi bheja to, nahi aya to",
+        "warna, wrna, jab tak, nahi to, nhi to, nahi diya to, nahi bheja to, nahi aya to, kab, na mila to,
+         nahi mila to, na diya to, mil jata, mil jaye, mil sakta, mil sakti",
     ),
     (
         Advance,
@@ -66,15 +75,40 @@ pub const TERMS: Table = &[
          ke baad hi, k baad hi, pakki karne, pakka karne, pakki karni, book karne, book karni,
          book karwane, block karne, confirm karne, hold karne, hold karna, reserve karne, rokne,
          booking ke liye, booking k liye, job ke liye, job k liye, registration ke liye,
-         registration k liye, rakh lunga, rok lunga, pakki hogi, pakki ho jayegi",
+         registration k liye, rakh lunga, rok lunga, pakki hogi, pakki ho jayegi, booking ke time,
+         booking ke waqt, booking ke samay, booking k time, booking par, booking pe, hold karwa*, rokna,
+         rokni, rukwa*, shamil hone, judne",
     ),
-    (Shipping, "tcs, kuriyar, bilty"),
-    (Payment, "adaigi, adayegi, adaegi, bhugtan, bhugtaan"),
-    (Pay, "ada, jama"),
+    (
+        Inducement,
+        "abhi, abi, aaj, foran, turant, jaldi, agar, hai to, ho to, chahiye to, tareekh, naukri, rok*,
+         pakk*, kiraye ke liye",
+    ),
+    (
+        Debt,
+        "pichl*, pichhl*, kal wale, kal wali, kal ke, kal ka, kal ki, abhi tak, deliver kiya, deliver kar,
+         hisaab, wapis, wapas, udhar, aapki fees, aap ki fees, tankhwah",
+    ),
+    (
+        Shipping,
+        "tcs, kuriyar, bilty",
+    ),
+    (
+        Payment,
+        "adaigi, adayegi, adaegi, bhugtan, bhugtaan",
+    ),
+    (
+        Pay,
+        "ada",
+    ),
     (
         Money,
         "paise, paisa, paisay, pese, pesay, paisy, paison, raqam, rashi, rupay, rupaye, rupye, rupe,
-         hazar, hajar, hzar, sau, aadha, aadhi, aadhe, fisad, kiraya, kiraye, kharcha",
+         hazar, hajar, hzar, fisad, kiraya, kiraye, kharcha",
+    ),
+    (
+        Quantity,
+        "aadha, aadhi, aadhe, sau",
     ),
     (
         NonMonetary,
@@ -88,22 +122,44 @@ pub const TERMS: Table = &[
     ),
     (
         Credential,
-        "khufia code, gupt code, atm ka pin, card ka pin, card ke peeche",
+        "khufia code, gupt code, atm ka pin, card ka pin, card ke peeche, jo sms, wo sms, us sms",
     ),
-    (Code, "kod, koad"),
+    (
+        Code,
+        "kod, koad",
+    ),
+    (
+        AmbiguousSecret,
+        "ka code, ka kod",
+    ),
     (
         HarmlessQualifier,
-        "rang, darwaz*, darwaj*, taala, taale, ilaqe, ilake, daak, kapr*, kapd*",
+        "rang, darwaz*, darwaj*, taala, taale, ilaqe, ilake, daak, kapr*, kapd*, kamre",
     ),
-    (CodeLength, "chaar, panch, chhe, chhah, chay, chey, saat, aath"),
-    (Digits, "hinds*, hindas*, ank, anko, ankon, adad, akshar"),
+    (
+        CodeLength,
+        "chaar, panch, chhe, chhah, chay, chey, saat, aath",
+    ),
+    (
+        Digits,
+        "hinds*, hindas*, ank, anko, ankon, adad, akshar",
+    ),
+    (
+        NumberWord,
+        "nambar",
+    ),
     (
         Sms,
         "jo message, jo msg, jo mesej, jo number, jo no, message me jo, msg me jo, message mein jo,
          msg mein jo, message wala number, msg wala number",
     ),
     (
+        Message,
+        "mesej, paigham, sandesh",
+    ),
+    (
         Arrived,
-        "aaya, aayi, aaye, aya ho*, aayega, aega, aa gaya, aa gya, aa gayi, mila, mili",
+        "aaya, aayi, aaye, aya ho*, aayega, aega, aa gaya, aa gya, aa gayi, mila, mili, chala gaya,
+         chala gya, gaya hoga, gaya hai",
     ),
 ];
