@@ -24,6 +24,8 @@ pub enum Concept {
 
     /// Money paid before work: "advance", "token money", "bayana".
     Advance,
+    /// A phrase that asks for an advance by itself: "token bhejo", "half now".
+    AdvanceRequest,
     /// "In advance", which is about money only if money is named.
     InAdvance,
     /// Puts the payment before the work: "first", "pehle", "to reserve".
@@ -52,7 +54,7 @@ pub enum Concept {
     Code,
     /// "PIN" or "password", which is a secret only beside an account or a message.
     AmbiguousSecret,
-    /// Makes a code harmless: "dress", "postal", "gate".
+    /// Makes a code or token harmless: "dress", "postal", "gate".
     HarmlessQualifier,
     /// A number from 4 to 8, the length of a secret code.
     CodeLength,

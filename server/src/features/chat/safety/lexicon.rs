@@ -46,7 +46,7 @@ impl Term {
     }
 }
 
-/// Returns one concept for each term, and for each word that starts no term.
+/// Replaces each term, and each word that starts no term, with its concept.
 pub fn tag_words(mut words: &[String]) -> Vec<Concept> {
     let mut concepts = Vec::with_capacity(words.len());
     while !words.is_empty() {
@@ -54,14 +54,22 @@ pub fn tag_words(mut words: &[String]) -> Vec<Concept> {
             Some(term) => (term.concept, term.words.len()),
             None => (tag_unlisted_word(&words[0], &words[1..]), 1),
         };
-        // In "1200 photos" the number is a count.
-        if concept == Concept::NonMonetary {
-            concepts.pop_if(|previous| *previous == Concept::Quantity);
-        }
-        concepts.push(concept);
+        append_concept(&mut concepts, concept);
         words = &words[word_count..];
     }
     concepts
+}
+
+fn append_concept(concepts: &mut Vec<Concept>, concept: Concept) {
+    use Concept::*;
+    match (concepts.last_mut(), concept) {
+        // A count or a model is not an amount: "1200 photos", "Canon 1500".
+        (Some(previous @ Quantity), NonMonetary) => *previous = NonMonetary,
+        (Some(NonMonetary), Quantity) => {}
+        // An auxiliary turns the verb before it into a report: "transfer kar diya".
+        (Some(previous @ Send), Statement) => *previous = Statement,
+        _ => concepts.push(concept),
+    }
 }
 
 fn find_longest_term(words: &[String]) -> Option<&'static Term> {

@@ -1,6 +1,6 @@
 use super::{
     Concept::{self, *},
-    contains_any, contains_neighbours, contains_pair, split_clauses,
+    MAX_TERSE_LENGTH, contains_any, contains_neighbours, contains_pair, split_clauses,
 };
 
 /// How many concepts away a negation still applies to a term: "I don't need any advance".
@@ -12,7 +12,8 @@ pub fn is_advance_request(message: &[Concept]) -> bool {
     contains_pair(message, Advance, Payment)
         || contains_pair(message, InAdvance, Payment)
         || split_clauses(message).any(|clause| {
-            asks_for_advance(clause, message) || (asks_for_money(clause) && is_before_work(clause, message))
+            (clause.contains(&AdvanceRequest) && !contains_any(clause, &[HarmlessQualifier, Negation]))
+ || asks_for_advance(clause, message) || (asks_for_money(clause) && is_before_work(clause, message))
         })
 }
 
@@ -27,7 +28,8 @@ fn asks_for_advance(clause: &[Concept], message: &[Concept]) -> bool {
         return false;
     }
     let is_implied_request = names_money
-        || contains_any(clause, &[Need, Precondition, Negation, Inducement])
+        || contains_any(clause, &[Need, Tell, Precondition, Negation, Inducement])
+ || message.len() <= MAX_TERSE_LENGTH
         || contains_any(message, &[Pay, Afterwards]);
     contains_any(clause, &[Send, Condition])
         || (is_implied_request && !contains_any(clause, &[Statement, Arrived, Debt]))
@@ -77,8 +79,7 @@ fn has_precondition(clause: &[Concept]) -> bool {
 fn demands_a_sum(clause: &[Concept]) -> bool {
     let known_concepts: Vec<Concept> =
         clause.iter().copied().filter(|concept| ![Other, Inducement].contains(concept)).collect();
-    contains_neighbours(&known_concepts, &[Pay], &[Money, Quantity])
-        || contains_neighbours(&known_concepts, &[Send], &[Money, Payment])
+    contains_neighbours(&known_concepts, &[Pay, Send], &[Money, Quantity, Payment])
 }
 
 /// Two negations cancel each other: "no booking without an advance".

@@ -1,10 +1,8 @@
 use super::{
     Concept::{self, *},
-    contains_any, contains_pair, split_clauses,
+    MAX_TERSE_LENGTH, contains_any, contains_pair, split_clauses,
 };
 
-/// A message this short that names a code is a request without a verb: "bhai code?"
-const MAX_TERSE_LENGTH: usize = 3;
 
 pub fn is_code_request(message: &[Concept]) -> bool {
     if message.contains(&OneTimeCode) {
@@ -32,7 +30,7 @@ fn names_secret(clause: &[Concept], message: &[Concept]) -> bool {
 fn describes_code(clause: &[Concept]) -> bool {
     let names_number_in_message = clause.contains(&NumberWord) && clause.contains(&Message);
     contains_pair(clause, CodeLength, Digits)
-        || (clause.contains(&Digits) && contains_any(clause, &[Sms, Message, Account]))
+        || (clause.contains(&Digits) && contains_any(clause, &[Sms, Message, Account, Pay]))
         || (clause.contains(&Sms) && contains_any(clause, &[Arrived, Account, NumberWord]))
         || (names_number_in_message && contains_any(clause, &[Arrived, CodeLength]))
 }

@@ -8,6 +8,9 @@ pub use code::is_code_request;
 
 use super::concept::Concept;
 
+/// A message this short is a request without a verb: "bhai code?", "sir advance?"
+const MAX_TERSE_LENGTH: usize = 3;
+
 fn split_clauses(message: &[Concept]) -> impl Iterator<Item = &[Concept]> {
     message.split(|concept| [Concept::Boundary, Concept::Remainder].contains(concept))
 }

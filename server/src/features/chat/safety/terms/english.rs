@@ -37,7 +37,8 @@ pub const TERMS: Table = &[
         Need,
         "need, needs, needed, require*, compulsory, mandatory, must, necessary, want, expect, have to,
          has to, i take, we take, i charge, we charge, payable, waiting for, awaiting, to be paid,
-         be sent, be paid, applies, applicable, please, pls, plz, kindly, policy, rule, terms",
+         be sent, be paid, applies, applicable, please, pls, plz, kindly, policy, rule, terms, collect,
+         ask for, asking for, prefer",
     ),
     (
         Statement,
@@ -53,7 +54,7 @@ pub const TERMS: Table = &[
     (
         Condition,
         "unless, until, till, otherwise, or else, if you dont, if you do not, only after, once you,
-         when will, when are you, when can, where is my",
+         when will, when are you, when can, where is my, as soon as, once the, once i",
     ),
     (
         Advance,
@@ -72,7 +73,12 @@ pub const TERMS: Table = &[
          insurance fee, insurance fees, insurance charge*, clearance fee, clearance fees, customs fee,
          customs fees, gate pass fee, gate pass fees, card fee, card fees, audition fee, audition fees,
          signing amount, gate pass charge*, deposit money, initial payment, initial amount, part payment,
-         commitment fee, half now",
+         commitment fee, onboarding charge*, onboarding fee, form fee, form fees, training fee,
+         training fees, kit charge*, entry fee",
+    ),
+    (
+        AdvanceRequest,
+        "half now, send token, send the token, pay token, pay the token",
     ),
     (
         InAdvance,
@@ -91,7 +97,8 @@ pub const TERMS: Table = &[
         Inducement,
         "now, today, tonight, asap, urgent*, immediately, if, date, slot, job, work, crew list,
          shortlist*, selected, selection, vacancy, hold, reserve*, block, book, booked, camera, lens,
-         drone, gimbal, yours, buyers, id card, travel, petrol",
+         drone, gimbal, yours, buyers, id card, travel, petrol, select*, kit, uniform, form, hired, offer,
+         deal, tripod, light, lights, item",
     ),
     (
         Debt,
@@ -128,7 +135,7 @@ pub const TERMS: Table = &[
          location, address, details, notice, intimation, information, info, copy, booking, bookings,
          level, course, editing, retouching, grading, features, version, settings, planning, ticket*,
          team, party, happy, wishes, congrat*, greetings, guests, people, prints, cards, gb, mb, mah, px,
-         fps",
+         fps, canon, nikon, sony, fuji, sigma, godox, dji",
     ),
     (
         OneTimeCode,

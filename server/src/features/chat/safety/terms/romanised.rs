@@ -56,14 +56,20 @@ pub const TERMS: Table = &[
     (
         Condition,
         "warna, wrna, jab tak, nahi to, nhi to, nahi diya to, nahi bheja to, nahi aya to, kab, na mila to,
-         nahi mila to, na diya to, mil jata, mil jaye, mil sakta, mil sakti",
+         nahi mila to, na diya to, mil jata, mil jaye, mil sakta, mil sakti, aate hi, aatay hi, milte hi,
+         miltay hi, ho jaye to, ho jata to",
     ),
     (
         Advance,
         "edvans*, edvance, adwaans, edwance, peshgi, paishgi, peshgee, peshagi, pesgi, bayana, biyana,
-         beyana, baiana, agrim, sai ke paise, token bhej*, token de do, token ke paise, token raqam,
-         token rashi, booking ke paise, booking k paise, booking ki raqam, booking rashi, security jama,
-         security ke paise, zar e zamanat, registration ki fees, registration ke paise",
+         beyana, baiana, agrim, sai ke paise, token ke paise, token raqam, token rashi, booking ke paise,
+         booking k paise, booking ki raqam, booking rashi, security ke paise, zar e zamanat,
+         registration ki fees, registration ke paise, bayane, biyane, bayanay",
+    ),
+    (
+        AdvanceRequest,
+        "token bhej*, token de do, security jama, token dena, token de dein, token kar do, token karwa*,
+         token daal*, token jama, token dijiye, token de dijiye",
     ),
     (
         InAdvance,
@@ -82,7 +88,7 @@ pub const TERMS: Table = &[
     (
         Inducement,
         "abhi, abi, aaj, foran, turant, jaldi, agar, hai to, ho to, chahiye to, tareekh, naukri, rok*,
-         pakk*, kiraye ke liye",
+         pakk*, kiraye ke liye, saman, sauda",
     ),
     (
         Debt,
@@ -134,7 +140,7 @@ pub const TERMS: Table = &[
     ),
     (
         HarmlessQualifier,
-        "rang, darwaz*, darwaj*, taala, taale, ilaqe, ilake, daak, kapr*, kapd*, kamre",
+        "rang, darwaz*, darwaj*, taala, taale, ilaqe, ilake, daak, kapr*, kapd*, kamre, khane",
     ),
     (
         CodeLength,
