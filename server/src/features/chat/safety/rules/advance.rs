@@ -77,6 +77,10 @@ fn has_precondition(clause: &[Concept]) -> bool {
 
 /// Stricter than `asks_for_money`: money is what the verb is about, as in "gpay 2000" or "paise bhejo".
 fn demands_a_sum(clause: &[Concept]) -> bool {
+    // "Share 300 selected photos"
+    if clause.contains(&NonMonetary) && !contains_any(clause, &[Money, Payment, Pay]) {
+        return false;
+    }
     let known_concepts: Vec<Concept> =
         clause.iter().copied().filter(|concept| ![Other, Inducement].contains(concept)).collect();
     contains_neighbours(&known_concepts, &[Pay, Send], &[Money, Quantity, Payment])

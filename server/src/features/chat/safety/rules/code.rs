@@ -31,6 +31,6 @@ fn describes_code(clause: &[Concept]) -> bool {
     let names_number_in_message = clause.contains(&NumberWord) && clause.contains(&Message);
     contains_pair(clause, CodeLength, Digits)
         || (clause.contains(&Digits) && contains_any(clause, &[Sms, Message, Account, Pay]))
-        || (clause.contains(&Sms) && contains_any(clause, &[Arrived, Account, NumberWord]))
+        || (clause.contains(&Sms) && contains_any(clause, &[Arrived, Account, NumberWord, Pay]))
         || (names_number_in_message && contains_any(clause, &[Arrived, CodeLength]))
 }

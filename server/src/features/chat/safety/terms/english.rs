@@ -98,7 +98,7 @@ pub const TERMS: Table = &[
         "now, today, tonight, asap, urgent*, immediately, if, date, slot, job, work, crew list,
          shortlist*, selected, selection, vacancy, hold, reserve*, block, book, booked, camera, lens,
          drone, gimbal, yours, buyers, id card, travel, petrol, select*, kit, uniform, form, hired, offer,
-         deal, tripod, light, lights, item",
+         deal, tripod, light, lights",
     ),
     (
         Debt,
@@ -152,7 +152,7 @@ pub const TERMS: Table = &[
     ),
     (
         Code,
-        "code, codes, passcode",
+        "code, codes, passcode, code on the phone, code on the screen",
     ),
     (
         AmbiguousSecret,
@@ -182,7 +182,7 @@ pub const TERMS: Table = &[
     (
         Account,
         "bank, account, acc, login, log in, atm, card, wallet, gmail, email, instagram, insta, facebook,
-         whatsapp, kyc, verify, verification, mobile, phone",
+         whatsapp, kyc, verify, verification",
     ),
     (
         Sms,

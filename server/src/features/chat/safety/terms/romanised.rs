@@ -132,7 +132,7 @@ pub const TERMS: Table = &[
     ),
     (
         Code,
-        "kod, koad",
+        "kod, koad, mobile ka code, phone ka code",
     ),
     (
         AmbiguousSecret,

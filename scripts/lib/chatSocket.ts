@@ -1,0 +1,40 @@
+import type { Schemas } from "@/api/types";
+
+type ServerEvent = Schemas["ServerEvent"];
+
+/** A device's socket, for end-to-end tests and the benchmark. */
+export class ChatSocket {
+  onMessage: ((message: Schemas["Message"]) => void) | null = null;
+  private readonly socket: WebSocket;
+  private answer = Promise.withResolvers<void>();
+
+  private constructor(apiUrl: string, token: string) {
+    this.socket = new WebSocket(`${apiUrl.replace(/^http/, "ws")}/socket`, ["lamha", token]);
+    this.socket.onmessage = ({ data }) => this.handleEvent(JSON.parse(data));
+    this.socket.onclose = ({ code }) => this.answer.reject(new Error(`The socket closed with code ${code}.`));
+  }
+
+  static async connect(apiUrl: string, token: string): Promise<ChatSocket> {
+    const socket = new ChatSocket(apiUrl, token);
+    await socket.answer.promise;
+    return socket;
+  }
+
+  /** Resolves on the acknowledgement. Await it before sending again. */
+  sendText(threadId: string, text: string): Promise<void> {
+    this.answer = Promise.withResolvers();
+    this.socket.send(JSON.stringify({ type: "message:send", id: crypto.randomUUID(), threadId, text }));
+    return this.answer.promise;
+  }
+
+  close(): void {
+    this.socket.close();
+  }
+
+  private handleEvent(event: ServerEvent): void {
+    if (event.type === "ready" || event.type === "message:ack") this.answer.resolve();
+    if (event.type === "message:new") this.onMessage?.(event.message);
+    if (event.type === "error" || event.type === "message:rejected")
+      this.answer.reject(new Error(`The server answered ${event.type} with code ${event.code}.`));
+  }
+}
