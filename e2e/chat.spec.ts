@@ -20,7 +20,8 @@ async function sendText(page: Page, text: string): Promise<void> {
   await page.getByRole("button", { name: "Send", exact: true }).click();
 }
 
-const buildTexts = (count: number): string[] => Array.from({ length: count }, (_, index) => `Line ${index + 1}`);
+const buildTexts = (count: number): string[] =>
+  Array.from({ length: count }, (_, index) => `Line ${index + 1}`);
 
 test("acceptance check 8: the receiver of an OTP request sees the safety banner", async ({ openPhone }) => {
   const [studio, freelancer] = await createPair();
@@ -56,7 +57,9 @@ test("a pending message survives a restart", async ({ openPhone }) => {
   const [studio, freelancer] = await createPair();
   const { page } = await openPhone({ account: studio });
   let isSocketReachable = false;
-  await page.routeWebSocket(/\/socket$/, (socket) => (isSocketReachable ? socket.connectToServer() : socket.close()));
+  await page.routeWebSocket(/\/socket$/, (socket) =>
+    isSocketReachable ? socket.connectToServer() : socket.close(),
+  );
   await page.reload();
   await openRoute(page, "Thread", { userId: freelancer.user.id });
   await sendText(page, "Written without a signal");

@@ -1,20 +1,40 @@
 import { buildMessage, THREAD_ID } from "@/dev/testing/chat";
-import { buildTimeline, findContiguousEnd, mergeMessages, type Message, type PendingMessage } from "@/utils/messages";
+import {
+  buildTimeline,
+  findContiguousEnd,
+  mergeMessages,
+  type Message,
+  type PendingMessage,
+} from "@/utils/messages";
 
 const USER_ID = "user-1";
 
 function buildEntries(messages: Message[], pendingMessages: PendingMessage[] = []) {
-  return buildTimeline({ messages, pendingMessages, userId: USER_ID, peerReadSequence: 1, timeZone: "Asia/Karachi" });
+  return buildTimeline({
+    messages,
+    pendingMessages,
+    userId: USER_ID,
+    peerReadSequence: 1,
+    timeZone: "Asia/Karachi",
+  });
 }
 
 test("merges overlapping messages once each, in order", () => {
-  const merged = mergeMessages([buildMessage(1), buildMessage(4)], [2, 3, 4].map((sequence) => buildMessage(sequence)));
+  const merged = mergeMessages(
+    [buildMessage(1), buildMessage(4)],
+    [2, 3, 4].map((sequence) => buildMessage(sequence)),
+  );
 
   expect(merged.map(({ sequence }) => sequence)).toEqual([1, 2, 3, 4]);
 });
 
 test("ends the contiguous range before a gap", () => {
-  expect(findContiguousEnd([2, 5, 6, 8].map((sequence) => buildMessage(sequence)), 5)).toBe(6);
+  expect(
+    findContiguousEnd(
+      [2, 5, 6, 8].map((sequence) => buildMessage(sequence)),
+      5,
+    ),
+  ).toBe(6);
 });
 
 test("marks own messages as read up to the peer's position", () => {
@@ -32,7 +52,13 @@ test("does not warn the sender of a flagged message", () => {
 test("shows a stored message once while its pending copy still exists", () => {
   const stored = buildMessage(1, { senderId: USER_ID });
   const pending = {
-    id: stored.id, threadId: THREAD_ID, text: stored.text, localUri: null, photoId: null, createdAt: stored.sentAt, errorCode: null,
+    id: stored.id,
+    threadId: THREAD_ID,
+    text: stored.text,
+    localUri: null,
+    photoId: null,
+    createdAt: stored.sentAt,
+    errorCode: null,
   };
 
   expect(buildEntries([stored], [pending])).toHaveLength(1);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { App } from "@/App";
 import { languageDirections } from "@/constants/languages";
+import { enableInvertedListWheel } from "@/dev/browser/invertedListWheel";
 import { browserServices } from "@/dev/browser/services";
 import { sharedItems } from "@/dev/browser/share";
 import { DemoLogins } from "@/dev/DemoLogins";
@@ -13,6 +14,8 @@ import { usePreferences } from "@/stores/preferences";
 const apiUrl = localStorage.getItem("lamha.apiUrl") ?? getDevApiUrl(location.hostname);
 
 Object.assign(window, { lamha: { navigationRef, sharedItems } });
+
+enableInvertedListWheel();
 
 export function BrowserApp(): ReactElement {
   const language = usePreferences((state) => state.language);

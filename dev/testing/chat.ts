@@ -4,7 +4,10 @@ export const THREAD_ID = "thread-1";
 export const PEER_ID = "peer-1";
 
 /** Returns a message from the peer whose text is "Message <sequence>". */
-export function buildMessage(sequence: number, overrides: Partial<Schemas["Message"]> = {}): Schemas["Message"] {
+export function buildMessage(
+  sequence: number,
+  overrides: Partial<Schemas["Message"]> = {},
+): Schemas["Message"] {
   return {
     id: `message-${sequence}`,
     threadId: THREAD_ID,

@@ -50,7 +50,10 @@ export class FakeSocketServer {
     const sent = this.listSentMessages().at(-1);
     if (!sent) throw new Error("acknowledge was called before any message:send");
     const { id, threadId, text, photoId } = sent;
-    this.emit({ type: "message:ack", message: buildMessage(sequence, { id, threadId, text, photoId, senderId }) });
+    this.emit({
+      type: "message:ack",
+      message: buildMessage(sequence, { id, threadId, text, photoId, senderId }),
+    });
   }
 
   private handleFrame(event: ClientEvent): void {

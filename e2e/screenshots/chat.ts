@@ -19,7 +19,12 @@ async function createPeer(): Promise<{ userId: string }> {
 export const screenshots: ScreenshotDefinition[] = [
   { name: "list", route: "Chat", account: "lahore-studio" },
   { name: "list-empty", route: "Chat", account: createStudio },
-  { name: "thread-flagged", route: "Thread", account: "lahore-studio", params: findThread("Ravi Light House") },
+  {
+    name: "thread-flagged",
+    route: "Thread",
+    account: "lahore-studio",
+    params: findThread("Ravi Light House"),
+  },
   { name: "thread-days", route: "Thread", account: "lahore-studio", params: findThread("Hamza") },
   { name: "thread-photo", route: "Thread", account: "lahore-studio", params: findThread("Sana") },
   { name: "thread-empty", route: "Thread", account: createStudio, params: createPeer },

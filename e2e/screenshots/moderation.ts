@@ -8,6 +8,9 @@ export const screenshots: ScreenshotDefinition[] = [
     name: "report",
     route: "Report",
     account: "lahore-studio",
-    params: async () => ({ targetType: "profile", targetId: (await createAccount({ role: "studio" })).user.id }),
+    params: async () => ({
+      targetType: "profile",
+      targetId: (await createAccount({ role: "studio" })).user.id,
+    }),
   },
 ];

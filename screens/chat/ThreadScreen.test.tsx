@@ -117,7 +117,9 @@ test("fills a gap that a live message reveals", async () => {
 test("reports the newest shown message as read", async () => {
   const { socket } = await openThread([buildMessage(1), buildMessage(2)]);
 
-  await waitFor(() => expect(socket.received).toContainEqual({ type: "thread:read", threadId: THREAD_ID, sequence: 2 }));
+  await waitFor(() =>
+    expect(socket.received).toContainEqual({ type: "thread:read", threadId: THREAD_ID, sequence: 2 }),
+  );
 });
 
 test("sends the next message after one is rejected", async () => {
@@ -126,7 +128,9 @@ test("sends the next message after one is rejected", async () => {
   await sendText("Second");
   await waitForSentTexts(socket, ["First"]);
 
-  await act(async () => socket.emit({ type: "message:rejected", id: socket.listSentMessages()[0].id, code: "invalid" }));
+  await act(async () =>
+    socket.emit({ type: "message:rejected", id: socket.listSentMessages()[0].id, code: "invalid" }),
+  );
 
   await waitForSentTexts(socket, ["First", "Second"]);
 });

@@ -12,6 +12,9 @@ CREATE TYPE thread_subject AS (
 CREATE FUNCTION find_thread_subject(job_id uuid, listing_id uuid) RETURNS thread_subject
 LANGUAGE sql STABLE PARALLEL SAFE
 RETURN CASE
+    WHEN job_id IS NOT NULL THEN (
+        SELECT ROW('job', id, studio_id, title, pay, currency, NULL)::thread_subject FROM jobs WHERE id = job_id
+    )
     WHEN listing_id IS NOT NULL THEN (
         SELECT ROW(
             'listing', id, seller_id, title, price, currency,

@@ -1,6 +1,9 @@
 use chrono::TimeDelta;
 use lamha_server::features::{
-    chat::{service, types::{NewMessage, ThreadInput}},
+    chat::{
+        service,
+        types::{NewMessage, ThreadInput},
+    },
     media::types::MediaPurpose,
 };
 use uuid::Uuid;
@@ -94,7 +97,11 @@ pub async fn seed(demo: &Demo) {
 
 async fn seed_thread(demo: &Demo, thread: &DemoThread) {
     let (state, user_id, peer_id) = (&demo.state, thread.user.get_id(), thread.peer.get_id());
-    let mut input = ThreadInput { user_id: peer_id, job_id: None, listing_id: None };
+    let mut input = ThreadInput {
+        user_id: peer_id,
+        job_id: None,
+        listing_id: None,
+    };
     match &thread.subject {
         Subject::None => {}
         Subject::Job(studio) => {
@@ -106,7 +113,9 @@ async fn seed_thread(demo: &Demo, thread: &DemoThread) {
             input.listing_id = find_subject_id(demo, query, peer_id).await;
         }
     }
-    let thread_id = service::find_or_create_thread(state, user_id, &input).await.unwrap();
+    let thread_id = service::find_or_create_thread(state, user_id, &input)
+        .await
+        .unwrap();
 
     let mut last_sequence = 0;
     for (age_minutes, line) in thread.lines {
@@ -114,16 +123,37 @@ async fn seed_thread(demo: &Demo, thread: &DemoThread) {
         let (sender_id, text, photo_id) = match *line {
             User(text) => (user_id, text, None),
             Peer(text) => (peer_id, text, None),
-            PeerPhoto(name) => (peer_id, "", Some(demo.store_picture(peer_id, MediaPurpose::Chat, name).await)),
+            PeerPhoto(name) => (
+                peer_id,
+                "",
+                Some(demo.store_picture(peer_id, MediaPurpose::Chat, name).await),
+            ),
         };
-        let message = NewMessage { id: Uuid::new_v4(), thread_id, text: text.to_owned(), photo_id };
-        last_sequence = service::send_message(state, sender_id, message, None).await.unwrap().sequence;
+        let message = NewMessage {
+            id: Uuid::new_v4(),
+            thread_id,
+            text: text.to_owned(),
+            photo_id,
+        };
+        last_sequence = service::send_message(state, sender_id, message, None)
+            .await
+            .unwrap()
+            .sequence;
     }
-    for (reader_id, sequence) in [(peer_id, last_sequence), (user_id, last_sequence - thread.unread_count)] {
-        service::mark_read(state, reader_id, thread_id, sequence).await.unwrap();
+    for (reader_id, sequence) in [
+        (peer_id, last_sequence),
+        (user_id, last_sequence - thread.unread_count),
+    ] {
+        service::mark_read(state, reader_id, thread_id, sequence)
+            .await
+            .unwrap();
     }
 }
 
 async fn find_subject_id(demo: &Demo, query: &'static str, owner_id: Uuid) -> Option<Uuid> {
-    sqlx::query_scalar(query).bind(owner_id).fetch_optional(&demo.state.pool).await.unwrap()
+    sqlx::query_scalar(query)
+        .bind(owner_id)
+        .fetch_optional(&demo.state.pool)
+        .await
+        .unwrap()
 }

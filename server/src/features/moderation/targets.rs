@@ -25,7 +25,8 @@ pub async fn copy_target(
         ReportTargetType::Post => copy_post(pool, id).await,
         ReportTargetType::Comment => copy_comment(pool, id).await,
         ReportTargetType::ListingReview => copy_listing_review(pool, id).await,
-        _ => Ok(None),
+        ReportTargetType::Job => copy_job(pool, id).await,
+        ReportTargetType::Review => copy_review(pool, id).await,
     }
 }
 
@@ -96,6 +97,30 @@ async fn copy_listing_review(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<Tar
         r#"SELECT author_id, concat_ws(E'\n', listing_title, stars || '/5', text) AS "text!",
                   ARRAY[]::uuid[] AS "media_ids!"
            FROM listing_reviews WHERE id = $1"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn copy_job(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT studio_id AS author_id,
+                  concat_ws(E'\n', title, pay || ' ' || currency, nullif(description, '')) AS "text!",
+                  ARRAY[]::uuid[] AS "media_ids!"
+           FROM jobs WHERE id = $1"#,
+        id,
+    )
+    .fetch_optional(pool)
+    .await
+}
+
+async fn copy_review(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<TargetCopy>> {
+    sqlx::query_as!(
+        TargetCopy,
+        r#"SELECT author_id, concat_ws(E'\n', stars || '/5', text) AS "text!", ARRAY[]::uuid[] AS "media_ids!"
+           FROM reviews WHERE id = $1"#,
         id,
     )
     .fetch_optional(pool)

@@ -13,7 +13,8 @@ pub fn is_advance_request(message: &[Concept]) -> bool {
         || contains_pair(message, InAdvance, Payment)
         || split_clauses(message).any(|clause| {
             (clause.contains(&AdvanceRequest) && !contains_any(clause, &[HarmlessQualifier, Negation]))
- || asks_for_advance(clause, message) || (asks_for_money(clause) && is_before_work(clause, message))
+                || asks_for_advance(clause, message)
+                || (asks_for_money(clause) && is_before_work(clause, message))
         })
 }
 
@@ -29,7 +30,7 @@ fn asks_for_advance(clause: &[Concept], message: &[Concept]) -> bool {
     }
     let is_implied_request = names_money
         || contains_any(clause, &[Need, Tell, Precondition, Negation, Inducement])
- || message.len() <= MAX_TERSE_LENGTH
+        || message.len() <= MAX_TERSE_LENGTH
         || contains_any(message, &[Pay, Afterwards]);
     contains_any(clause, &[Send, Condition])
         || (is_implied_request && !contains_any(clause, &[Statement, Arrived, Debt]))
@@ -81,16 +82,24 @@ fn demands_a_sum(clause: &[Concept]) -> bool {
     if clause.contains(&NonMonetary) && !contains_any(clause, &[Money, Payment, Pay]) {
         return false;
     }
-    let known_concepts: Vec<Concept> =
-        clause.iter().copied().filter(|concept| ![Other, Inducement].contains(concept)).collect();
+    let known_concepts: Vec<Concept> = clause
+        .iter()
+        .copied()
+        .filter(|concept| ![Other, Inducement].contains(concept))
+        .collect();
     contains_neighbours(&known_concepts, &[Pay, Send], &[Money, Quantity, Payment])
 }
 
 /// Two negations cancel each other: "no booking without an advance".
 fn is_negated(clause: &[Concept], index: usize) -> bool {
-    let mut negations = clause.iter().enumerate().filter(|&(_, &concept)| concept == Negation);
+    let mut negations = clause
+        .iter()
+        .enumerate()
+        .filter(|&(_, &concept)| concept == Negation);
     match (negations.next(), negations.next()) {
-        (Some((position, _)), None) => position.abs_diff(index) <= NEGATION_DISTANCE && !clause.contains(&Condition),
+        (Some((position, _)), None) => {
+            position.abs_diff(index) <= NEGATION_DISTANCE && !clause.contains(&Condition)
+        }
         _ => false,
     }
 }

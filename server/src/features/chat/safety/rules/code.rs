@@ -3,7 +3,6 @@ use super::{
     MAX_TERSE_LENGTH, contains_any, contains_pair, split_clauses,
 };
 
-
 pub fn is_code_request(message: &[Concept]) -> bool {
     if message.contains(&OneTimeCode) {
         return true;

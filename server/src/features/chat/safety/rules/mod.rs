@@ -26,5 +26,7 @@ fn contains_pair(concepts: &[Concept], first: Concept, second: Concept) -> bool 
 /// Whether one of `firsts` and one of `seconds` are adjacent, in either order, because word order
 /// differs between the languages.
 fn contains_neighbours(concepts: &[Concept], firsts: &[Concept], seconds: &[Concept]) -> bool {
-    concepts.windows(2).any(|pair| contains_any(pair, firsts) && contains_any(pair, seconds))
+    concepts
+        .windows(2)
+        .any(|pair| contains_any(pair, firsts) && contains_any(pair, seconds))
 }

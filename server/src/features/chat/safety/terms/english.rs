@@ -11,14 +11,8 @@ pub const TERMS: Table = &[
          give me a call, let me know, what time, as before, like before, half the, half of, the pay,
          pay is, your pay, my pay, good pay, location pin, per day, a day, booking is done",
     ),
-    (
-        Boundary,
-        "then, but, because, so",
-    ),
-    (
-        Remainder,
-        "rest, remaining, balance, other half",
-    ),
+    (Boundary, "then, but, because, so"),
+    (Remainder, "rest, remaining, balance, other half"),
     (
         Afterwards,
         "after, later, on delivery, on the day, at the venue, when you get",
@@ -80,10 +74,7 @@ pub const TERMS: Table = &[
         AdvanceRequest,
         "half now, send token, send the token, pay token, pay the token",
     ),
-    (
-        InAdvance,
-        "in advance, in adv, beforehand, ahead of time",
-    ),
+    (InAdvance, "in advance, in adv, beforehand, ahead of time"),
     (
         Precondition,
         "first, 1 st, before, prior to, only then, then only, to reserve, to hold, to block, to lock,
@@ -110,10 +101,7 @@ pub const TERMS: Table = &[
         Shipping,
         "courier, ship, shipping, dispatch, parcel, delivery charge*, delivery fee",
     ),
-    (
-        Payment,
-        "payment, payments, paymnt, pymt, paymet, pement",
-    ),
+    (Payment, "payment, payments, paymnt, pymt, paymet, pement"),
     (
         Pay,
         "pay, deposit, remit, gpay, google pay, phonepe, phone pe kar*, paytm, upi, jazzcash, jazz cash,
@@ -124,10 +112,7 @@ pub const TERMS: Table = &[
         "money, amount, amt, cash, fee, fees, charges, rs, inr, pkr, rupees, rupee, ₹, $, £, %, percent,
          thousand, lakh, lac, fare, rent, funds",
     ),
-    (
-        Quantity,
-        "half",
-    ),
+    (Quantity, "half"),
     (
         NonMonetary,
         "photo, photos, pic, pics, picture*, image*, video, videos, clip*, file*, footage, raw, data,
@@ -148,7 +133,7 @@ pub const TERMS: Table = &[
         "cvv, cvc, upi pin, atm pin, card pin, mpin, m pin, bank pin, secret pin, login code,
          security code, secret code, sms code, confirmation code, authentication code, auth code,
          activation code, whatsapp code, reset code, 2 fa, verification number, verification pin,
-         that sms, the sms, back of your card, back of the card",
+         that sms, the sms, back of your card, back of the card, sent a number, sent you a number",
     ),
     (
         Code,
@@ -167,18 +152,9 @@ pub const TERMS: Table = &[
          tracking, source, html, embed, website, conduct, map, maps, venue, licence, license, preset,
          flight, pnr, morse, code word, access card, safe, hotel",
     ),
-    (
-        CodeLength,
-        "four, five, six, seven, eight",
-    ),
-    (
-        Digits,
-        "digit, digits, dgt, numbers",
-    ),
-    (
-        NumberWord,
-        "number",
-    ),
+    (CodeLength, "four, five, six, seven, eight"),
+    (Digits, "digit, digits, dgt, numbers"),
+    (NumberWord, "number"),
     (
         Account,
         "bank, account, acc, login, log in, atm, card, wallet, gmail, email, instagram, insta, facebook,
@@ -187,13 +163,9 @@ pub const TERMS: Table = &[
     (
         Sms,
         "sms, the text, a text, the number you, the number that, the numbers, the digits,
-         number in the message, sent a number, sent you a number, get a number, got a number, number sent,
-         number that came",
+         number in the message, get a number, got a number, number sent, number that came",
     ),
-    (
-        Message,
-        "message, msg, text, notification",
-    ),
+    (Message, "message, msg, text, notification"),
     (
         Arrived,
         "received, receive, recieved, recvd, got, get, came, arrived",

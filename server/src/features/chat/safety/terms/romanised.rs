@@ -9,14 +9,8 @@ pub const TERMS: Table = &[
          pehle se, pahle se, pehle wala, pehle wali, pehle wale, pehle jaisa, aadha ghanta, aadhe ghante,
          aadha din, location ka pin, zyada advance, kafi advance, bohat advance, bahut advance, ek din",
     ),
-    (
-        Boundary,
-        "phir, fir, phr, lekin, magar, kyunki, kyunke",
-    ),
-    (
-        Remainder,
-        "baki, baqaya",
-    ),
+    (Boundary, "phir, fir, phr, lekin, magar, kyunki, kyunke"),
+    (Remainder, "baki, baqaya"),
     (
         Afterwards,
         "ke baad, k baad, baad me*, baad mai*, milne par, milne pe, delivery pe, delivery par, baad",
@@ -95,27 +89,15 @@ pub const TERMS: Table = &[
         "pichl*, pichhl*, kal wale, kal wali, kal ke, kal ka, kal ki, abhi tak, deliver kiya, deliver kar,
          hisaab, wapis, wapas, udhar, aapki fees, aap ki fees, tankhwah",
     ),
-    (
-        Shipping,
-        "tcs, kuriyar, bilty",
-    ),
-    (
-        Payment,
-        "adaigi, adayegi, adaegi, bhugtan, bhugtaan",
-    ),
-    (
-        Pay,
-        "ada",
-    ),
+    (Shipping, "tcs, kuriyar, bilty"),
+    (Payment, "adaigi, adayegi, adaegi, bhugtan, bhugtaan"),
+    (Pay, "ada"),
     (
         Money,
         "paise, paisa, paisay, pese, pesay, paisy, paison, raqam, rashi, rupay, rupaye, rupye, rupe,
          hazar, hajar, hzar, fisad, kiraya, kiraye, kharcha",
     ),
-    (
-        Quantity,
-        "aadha, aadhi, aadhe, sau",
-    ),
+    (Quantity, "aadha, aadhi, aadhe, sau"),
     (
         NonMonetary,
         "tasveer*, foto, fotos, kaam, shukriya, shukria, dhanyavad, dhanyawad, mubarak*, eid, badhai,
@@ -130,39 +112,21 @@ pub const TERMS: Table = &[
         Credential,
         "khufia code, gupt code, atm ka pin, card ka pin, card ke peeche, jo sms, wo sms, us sms",
     ),
-    (
-        Code,
-        "kod, koad, mobile ka code, phone ka code",
-    ),
-    (
-        AmbiguousSecret,
-        "ka code, ka kod",
-    ),
+    (Code, "kod, koad, mobile ka code, phone ka code"),
+    (AmbiguousSecret, "ka code, ka kod"),
     (
         HarmlessQualifier,
         "rang, darwaz*, darwaj*, taala, taale, ilaqe, ilake, daak, kapr*, kapd*, kamre, khane",
     ),
-    (
-        CodeLength,
-        "chaar, panch, chhe, chhah, chay, chey, saat, aath",
-    ),
-    (
-        Digits,
-        "hinds*, hindas*, ank, anko, ankon, adad, akshar",
-    ),
-    (
-        NumberWord,
-        "nambar",
-    ),
+    (CodeLength, "chaar, panch, chhe, chhah, chay, chey, saat, aath"),
+    (Digits, "hinds*, hindas*, ank, anko, ankon, adad, akshar"),
+    (NumberWord, "nambar"),
     (
         Sms,
         "jo message, jo msg, jo mesej, jo number, jo no, message me jo, msg me jo, message mein jo,
          msg mein jo, message wala number, msg wala number",
     ),
-    (
-        Message,
-        "mesej, paigham, sandesh",
-    ),
+    (Message, "mesej, paigham, sandesh"),
     (
         Arrived,
         "aaya, aayi, aaye, aya ho*, aayega, aega, aa gaya, aa gya, aa gayi, mila, mili, chala gaya,
