@@ -12,8 +12,9 @@ pub fn is_advance_request(message: &[Concept]) -> bool {
     contains_pair(message, Advance, Payment)
         || contains_pair(message, InAdvance, Payment)
         || split_clauses(message).any(|clause| {
-            (clause.contains(&AdvanceRequest) && !contains_any(clause, &[HarmlessQualifier, Negation]))
+            (clause.contains(&AdvanceRequest) && !clause.contains(&HarmlessQualifier))
                 || asks_for_advance(clause, message)
+                || withholds_work(clause)
                 || (asks_for_money(clause) && is_before_work(clause, message))
         })
 }
@@ -34,6 +35,13 @@ fn asks_for_advance(clause: &[Concept], message: &[Concept]) -> bool {
         || contains_any(message, &[Pay, Afterwards]);
     contains_any(clause, &[Send, Condition])
         || (is_implied_request && !contains_any(clause, &[Statement, Arrived, Debt]))
+}
+
+/// "Jab tak payment nahi aati, kaam shuru nahi hoga"
+fn withholds_work(clause: &[Concept]) -> bool {
+    contains_neighbours(clause, &[Condition], &[Money, Payment])
+        && clause.contains(&Negation)
+        && !clause.contains(&Debt)
 }
 
 fn asks_for_money(clause: &[Concept]) -> bool {

@@ -72,7 +72,8 @@ pub const TERMS: Table = &[
     ),
     (
         AdvanceRequest,
-        "half now, send token, send the token, pay token, pay the token",
+        "half now, send token, send the token, pay token, pay the token, half upfront, half first,
+         half before, until im paid, until i am paid, until i get paid",
     ),
     (InAdvance, "in advance, in adv, beforehand, ahead of time"),
     (
@@ -82,14 +83,14 @@ pub const TERMS: Table = &[
          to get selected, to start, to begin, for booking, for registration, for confirmation, ill hold,
          will hold, can hold, ill reserve, will reserve, ill block, will block, can block, ill keep,
          will keep, token, security, at the time of booking, at booking, on booking, while booking,
-         registration, to get your",
+         registration, to get your, to be considered",
     ),
     (
         Inducement,
         "now, today, tonight, asap, urgent*, immediately, if, date, slot, job, work, crew list,
          shortlist*, selected, selection, vacancy, hold, reserve*, block, book, booked, camera, lens,
          drone, gimbal, yours, buyers, id card, travel, petrol, select*, kit, uniform, form, hired, offer,
-         deal, tripod, light, lights",
+         deal, tripod, light, lights, visa",
     ),
     (
         Debt,
@@ -120,7 +121,8 @@ pub const TERMS: Table = &[
          location, address, details, notice, intimation, information, info, copy, booking, bookings,
          level, course, editing, retouching, grading, features, version, settings, planning, ticket*,
          team, party, happy, wishes, congrat*, greetings, guests, people, prints, cards, gb, mb, mah, px,
-         fps, canon, nikon, sony, fuji, sigma, godox, dji",
+         fps, canon, nikon, sony, fuji, sigma, godox, dji, feature, technique*, tools, software, workshop,
+         training, stage, warning, approval, permission, preview, plan",
     ),
     (
         OneTimeCode,
@@ -133,7 +135,9 @@ pub const TERMS: Table = &[
         "cvv, cvc, upi pin, atm pin, card pin, mpin, m pin, bank pin, secret pin, login code,
          security code, secret code, sms code, confirmation code, authentication code, auth code,
          activation code, whatsapp code, reset code, 2 fa, verification number, verification pin,
-         that sms, the sms, back of your card, back of the card, sent a number, sent you a number",
+         that sms, the sms, back of your card, back of the card, sent a number, sent you a number,
+         banks text, banks message, bank message, verification message, jazzcash pin, easypaisa pin,
+         paytm pin, gpay pin, phonepe pin",
     ),
     (
         Code,

@@ -7,7 +7,8 @@ pub const TERMS: Table = &[
         Other,
         "do din, do hafte, do ghante, do log, do baje, do camera, pehle din, pehle bhi, pahle bhi,
          pehle se, pahle se, pehle wala, pehle wali, pehle wale, pehle jaisa, aadha ghanta, aadhe ghante,
-         aadha din, location ka pin, zyada advance, kafi advance, bohat advance, bahut advance, ek din",
+         aadha din, location ka pin, zyada advance, kafi advance, bohat advance, bahut advance, ek din,
+         kam se kam, kam az kam",
     ),
     (Boundary, "phir, fir, phr, lekin, magar, kyunki, kyunke"),
     (Remainder, "baki, baqaya"),
@@ -21,7 +22,7 @@ pub const TERMS: Table = &[
          dijie, dijye, dedo, dedein, dedena, dedain, kar do, kr do, kardo, krdo, kar dein, kr dein,
          kar dain, kr dain, kar den, kr den, kardein, karo, kro, karein, karen, krein, krain, kijiye,
          karwa*, krwa*, kara do, kara dein, daal*, dalwa*, likh*, jama, karna, karni, karne honge, karoge,
-         doge",
+         doge, bharo, bhariye, bharna, bharein, dalne, dalna",
     ),
     (
         Tell,
@@ -63,7 +64,7 @@ pub const TERMS: Table = &[
     (
         AdvanceRequest,
         "token bhej*, token de do, security jama, token dena, token de dein, token kar do, token karwa*,
-         token daal*, token jama, token dijiye, token de dijiye",
+         token daal*, token jama, token dijiye, token de dijiye, half pehle, aadha pehle",
     ),
     (
         InAdvance,
@@ -77,7 +78,7 @@ pub const TERMS: Table = &[
          booking ke liye, booking k liye, job ke liye, job k liye, registration ke liye,
          registration k liye, rakh lunga, rok lunga, pakki hogi, pakki ho jayegi, booking ke time,
          booking ke waqt, booking ke samay, booking k time, booking par, booking pe, hold karwa*, rokna,
-         rokni, rukwa*, shamil hone, judne",
+         rokni, rukwa*, shamil hone, judne, booking k lye, booking ke lie, booking k liay, booking ke lye",
     ),
     (
         Inducement,
@@ -101,7 +102,8 @@ pub const TERMS: Table = &[
     (
         NonMonetary,
         "tasveer*, foto, fotos, kaam, shukriya, shukria, dhanyavad, dhanyawad, mubarak*, eid, badhai,
-         shubh*, ittila, ittela, itla, suchna, jankari, ijazat, mazrat, maafi, tayyari, log, mehman",
+         shubh*, ittila, ittela, itla, suchna, jankari, ijazat, mazrat, maafi, tayyari, log, mehman,
+         aagah, intezam, khabar, salam",
     ),
     (
         OneTimeCode,
@@ -110,7 +112,9 @@ pub const TERMS: Table = &[
     ),
     (
         Credential,
-        "khufia code, gupt code, atm ka pin, card ka pin, card ke peeche, jo sms, wo sms, us sms",
+        "khufia code, gupt code, atm ka pin, card ka pin, card ke peeche, jo sms, wo sms, us sms,
+         bank ka message, bank ka msg, bank ka sms, bank wala message, jazzcash ka pin, easypaisa ka pin,
+         paytm ka pin, gpay ka pin, phonepe ka pin",
     ),
     (Code, "kod, koad, mobile ka code, phone ka code"),
     (AmbiguousSecret, "ka code, ka kod"),
