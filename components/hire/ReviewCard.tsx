@@ -13,7 +13,15 @@ import { UserName } from "@/components/UserName";
 import { useAccount } from "@/hooks/useAccount";
 import { formatTimeAgo } from "@/utils/dateFormat";
 
-export function ReviewCard({ review }: { review: Review }): ReactElement {
+interface ReviewCardProps {
+  review: Review;
+  /** What a report of this review names as its target. */
+  targetType?: "review" | "listing_review";
+  /** What was reviewed, such as a listing's title. */
+  subject?: string;
+}
+
+export function ReviewCard({ review, targetType = "review", subject }: ReviewCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
@@ -36,10 +44,15 @@ export function ReviewCard({ review }: { review: Review }): ReactElement {
             icon="flag-outline"
             color="secondary"
             label={t("hire.reviews.report")}
-            onPress={() => navigation.navigate("Report", { targetType: "review", targetId: review.id })}
+            onPress={() => navigation.navigate("Report", { targetType, targetId: review.id })}
           />
         )}
       </Inline>
+      {subject ? (
+        <AppText variant="secondary" color="secondary">
+          {subject}
+        </AppText>
+      ) : null}
       {review.text ? <AppText align="script">{review.text}</AppText> : null}
     </Card>
   );
