@@ -13,6 +13,7 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { event, eventId, projectId, role, source, sourceId, isOwner } = booking;
+  const { data: project } = useRecord("project", projectId);
   const { data: callSheet } = useRecord("callSheet", eventId);
 
   return (
@@ -31,11 +32,11 @@ export function BookingLinks({ booking }: { booking: Booking }): ReactElement {
             onPress={() => navigate("CallSheet", { eventId })}
           />
         )}
-        {projectId && isOwner && (
+        {project && (
           <Row
             icon="albums"
             title={t("bookings.detail.viewProject")}
-            onPress={() => navigate("Project", { projectId })}
+            onPress={() => navigate("Project", { projectId: project.id })}
           />
         )}
         {sourceId && source === "job" && (

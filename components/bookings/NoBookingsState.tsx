@@ -2,9 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/states/EmptyState";
-import { ListSkeleton } from "@/components/states/Skeleton";
 import type { BookingFilter } from "@/sync/bookingQueries";
-import { useDownloadProgress } from "@/sync/hooks";
 
 export function NoBookingsState({
   filter,
@@ -14,8 +12,6 @@ export function NoBookingsState({
   onAdd: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const isDownloading = useDownloadProgress() !== null;
-  if (isDownloading) return <ListSkeleton layout="rows" />;
   return (
     <EmptyState
       icon="calendar"

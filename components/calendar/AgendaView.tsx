@@ -9,6 +9,7 @@ import { ListSkeleton } from "@/components/states/Skeleton";
 import { SyncNotice } from "@/components/sync/SyncNotice";
 import { useToday } from "@/hooks/useAccount";
 import { useCalendarEntries } from "@/hooks/useBookings";
+import { useDownloadProgress } from "@/sync/hooks";
 import { syncNow } from "@/sync/session";
 import { groupEntriesByDate } from "@/utils/calendar";
 import { formatRelativeDate } from "@/utils/dateFormat";
@@ -17,6 +18,7 @@ import { formatRelativeDate } from "@/utils/dateFormat";
 export function AgendaView({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isDownloading = useDownloadProgress() !== null;
   const entries = useCalendarEntries(today);
   const rows = useMemo(
     () =>
@@ -36,7 +38,13 @@ export function AgendaView({ onAdd }: { onAdd: () => void }): ReactElement {
           getSectionTitle={({ date }) => formatRelativeDate(date, today, "weekday")}
           renderItem={(row) => <CalendarEntryRow {...row} />}
           header={<SyncNotice />}
-          empty={<NoBookingsState filter="upcoming" onAdd={onAdd} />}
+          empty={
+            isDownloading ? (
+              <ListSkeleton layout="rows" />
+            ) : (
+              <NoBookingsState filter="upcoming" onAdd={onAdd} />
+            )
+          }
           onRefresh={syncNow}
         />
       )}

@@ -8,6 +8,7 @@ import { QueryView } from "@/components/states/QueryView";
 import { SyncNotice } from "@/components/sync/SyncNotice";
 import { useToday } from "@/hooks/useAccount";
 import { useCalendarEntries } from "@/hooks/useBookings";
+import { useDownloadProgress } from "@/sync/hooks";
 import { syncNow } from "@/sync/session";
 import { groupEntriesByDate } from "@/utils/calendar";
 import { getMonthEnd, getMonthStart, type IsoDate } from "@/utils/dates";
@@ -21,6 +22,7 @@ interface MonthViewProps {
 export function MonthView({ selectedDate, onSelectDate }: MonthViewProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isDownloading = useDownloadProgress() !== null;
   const entries = useCalendarEntries(getMonthStart(selectedDate), getMonthEnd(selectedDate));
   const entriesByDate = useMemo(() => groupEntriesByDate(entries.data ?? []), [entries.data]);
 
@@ -52,7 +54,9 @@ export function MonthView({ selectedDate, onSelectDate }: MonthViewProps): React
             getDayAppearance={getDayAppearance}
             onDayPress={onSelectDate}
           />
-          <DayEntries date={selectedDate} entries={entriesByDate.get(selectedDate) ?? []} />
+          {!isDownloading && (
+            <DayEntries date={selectedDate} entries={entriesByDate.get(selectedDate) ?? []} />
+          )}
         </Body>
       )}
     </QueryView>

@@ -45,7 +45,7 @@ export function JobCard({ job, status }: JobCardProps): ReactElement {
           <View style={styles.byline}>
             <UserName user={job.studio} variant="secondary" color="secondary" />
             <AppText variant="secondary" color="secondary">
-              {schedule}
+              {`· ${schedule}`}
             </AppText>
           </View>
         </Stack>
@@ -82,6 +82,6 @@ export function JobCard({ job, status }: JobCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  byline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  byline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.xs },
   role: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.tile },
 });

@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/AppText";
 import { EventFields } from "@/components/bookings/EventFields";
 import { EventRow } from "@/components/bookings/EventRow";
 import { Button } from "@/components/Button";
-import { Divider } from "@/components/DetailLine";
 import { FieldFrame } from "@/components/form/FieldFrame";
-import { Stack } from "@/components/layout/Stack";
+import { Inline, Stack } from "@/components/layout/Stack";
 import { RowGroup } from "@/components/RowGroup";
-import { Section } from "@/components/Section";
 import { limits } from "@/constants/limits";
 import { useToday } from "@/hooks/useAccount";
 import type { AppForm } from "@/hooks/useAppForm";
@@ -35,17 +34,18 @@ export function JobEventsField({ form, isFixed }: JobEventsFieldProps): ReactEle
   }
 
   function renderEvent({ key, isProjectEvent, event }: JobEventValues, index: number): ReactElement {
-    const removal = {
-      label: t("common.remove"),
-      onPress: () => onChange(events.filter((other) => other.key !== key)),
-    };
+    const removeEvent = (): void => onChange(events.filter((other) => other.key !== key));
     const { error: projectEventError } = form.bindField(`events[${index}].event.date`);
     return (
-      <Section
-        key={key}
-        title={t("jobs.form.eventNumber", { number: index + 1 })}
-        action={events.length > 1 && !isFixed ? removal : undefined}
-      >
+      <Stack key={key} gap="sm">
+        {events.length > 1 && (
+          <Inline isSpread>
+            <AppText role="heading" variant="heading">
+              {t("jobs.form.eventNumber", { number: index + 1 })}
+            </AppText>
+            {!isFixed && <Button variant="link" label={t("common.remove")} onPress={removeEvent} />}
+          </Inline>
+        )}
         {isProjectEvent && event.date ? (
           <FieldFrame label={t("jobs.form.projectEvent")} error={projectEventError}>
             <RowGroup>
@@ -60,18 +60,16 @@ export function JobEventsField({ form, isFixed }: JobEventsFieldProps): ReactEle
             initialMonth={events[index - 1]?.event.date ?? undefined}
           />
         )}
-      </Section>
+      </Stack>
     );
   }
 
   return (
-    <Stack gap="lg">
-      <Divider />
+    <Stack gap="xl">
       {events.map(renderEvent)}
       {!isFixed && events.length < limits.eventCount && (
         <Button variant="secondary" icon="add" isCompact label={t("jobs.form.addEvent")} onPress={addEvent} />
       )}
-      <Divider />
     </Stack>
   );
 }

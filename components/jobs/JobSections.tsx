@@ -17,7 +17,6 @@ import { useAccount } from "@/hooks/useAccount";
 import { useLanguage } from "@/hooks/useLanguage";
 import { getCity, getCityName } from "@/utils/cities";
 import { computeDistanceKm } from "@/utils/distance";
-import { joinParts } from "@/utils/text";
 
 /** A job's studio, events, roles and description. */
 export function JobSections({ detail }: { detail: JobDetail }): ReactElement {
@@ -36,8 +35,12 @@ export function JobSections({ detail }: { detail: JobDetail }): ReactElement {
         <Row
           leading={<Avatar name={job.studio.name} logoId={job.studio.logoId} />}
           title={<UserName user={job.studio} />}
-          subtitle={joinParts(cityName, distanceKm > 0 && t("jobs.distance", { number: distanceKm }))}
           onPress={() => navigate("PublicProfile", { userId: job.studio.id })}
+        />
+        <Row
+          icon="location"
+          title={cityName}
+          subtitle={distanceKm > 0 && t("jobs.distance", { number: distanceKm })}
         />
       </RowGroup>
       {availability && account.role === "freelancer" && !application && (

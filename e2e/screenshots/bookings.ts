@@ -2,7 +2,7 @@ import { createAccount, type DemoKey, signInDemoAccount } from "@/e2e/support";
 import { getFutureDate } from "@/e2e/support/bookings";
 import { createSyncedDevice } from "@/e2e/support/khata";
 
-import type { ScreenshotDefinition } from "./runner/definitions";
+import type { CaptureContext, ScreenshotDefinition } from "./runner/definitions";
 
 const STUDIO: DemoKey = "lahore-studio";
 const FREELANCER: DemoKey = "lahore-freelancer";
@@ -18,17 +18,27 @@ function findBooking(account: DemoKey, title: string): () => Promise<{ bookingId
   };
 }
 
+function waitForBookings({ page }: CaptureContext): Promise<void> {
+  return page.getByRole("button", { name: /Amna & Saad/ }).waitFor();
+}
+
 const findHiredBooking = findBooking(STUDIO, "Sadia & Haris");
 
 export const screenshots: ScreenshotDefinition[] = [
-  { name: "calendar", route: "Calendar", account: STUDIO, params: { date: CLASH_DATE } },
+  {
+    name: "calendar",
+    route: "Calendar",
+    account: STUDIO,
+    params: { date: CLASH_DATE },
+    steps: waitForBookings,
+  },
   {
     name: "calendar-agenda",
     route: "Calendar",
     account: STUDIO,
     steps: ({ page, t }) => page.getByRole("tab", { name: t("calendar.agenda") }).click(),
   },
-  { name: "list", route: "Bookings", account: STUDIO },
+  { name: "list", route: "Bookings", account: STUDIO, steps: waitForBookings },
   { name: "list-empty", route: "Bookings", account: () => createAccount({ role: "freelancer" }) },
   {
     name: "detail-crew",

@@ -32,6 +32,6 @@ export const screenshots: ScreenshotDefinition[] = [
   { name: "my-jobs", route: "MyJobs", account: STUDIO },
   { name: "applicants", route: "Applicants", account: STUDIO, params: findWedding, height: 1300 },
   { name: "post", route: "JobForm", account: STUDIO, height: 1500 },
-  { name: "edit", route: "JobForm", account: STUDIO, params: findWedding, height: 2300 },
+  { name: "edit", route: "JobForm", account: STUDIO, params: findWedding, height: 2500 },
   { name: "cancel", route: "CancelJob", account: STUDIO, params: findWedding },
 ];

@@ -13,6 +13,7 @@ import { SyncNotice } from "@/components/sync/SyncNotice";
 import { useBookings } from "@/hooks/useBookings";
 import type { ScreenProps } from "@/navigation/types";
 import type { BookingFilter } from "@/sync/bookingQueries";
+import { useDownloadProgress } from "@/sync/hooks";
 import { syncNow } from "@/sync/session";
 import { getCounterpartName } from "@/utils/bookings";
 import type { Booking } from "@/utils/calendar";
@@ -25,6 +26,7 @@ const FILTERS: BookingFilter[] = ["upcoming", "past", "cancelled"];
 export default function BookingsScreen({ navigation }: ScreenProps<"Bookings">): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<BookingFilter>("upcoming");
+  const isDownloading = useDownloadProgress() !== null;
   const bookings = useBookings(filter);
   const addBooking = (): void => navigation.navigate("BookingForm");
 
@@ -61,7 +63,13 @@ export default function BookingsScreen({ navigation }: ScreenProps<"Bookings">):
             getSectionTitle={(booking) => formatDate(booking.event.date, "month")}
             renderItem={renderBooking}
             header={<SyncNotice />}
-            empty={<NoBookingsState filter={filter} onAdd={addBooking} />}
+            empty={
+              isDownloading ? (
+                <ListSkeleton layout="rows" />
+              ) : (
+                <NoBookingsState filter={filter} onAdd={addBooking} />
+              )
+            }
             onRefresh={syncNow}
           />
         )}

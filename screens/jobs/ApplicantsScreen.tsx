@@ -11,6 +11,7 @@ import { ListSkeleton } from "@/components/states/Skeleton";
 import { SummaryCard } from "@/components/SummaryCard";
 import type { ScreenProps } from "@/navigation/types";
 import { listOpenRoles } from "@/utils/jobs";
+import { formatMoney } from "@/utils/money";
 
 export default function ApplicantsScreen({ route, navigation }: ScreenProps<"Applicants">): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export default function ApplicantsScreen({ route, navigation }: ScreenProps<"App
   const applicants = useApplicants(jobId);
 
   function renderList({
-    job: { title, roles, firstEvent },
+    job: { title, roles, firstEvent, pay, currency },
     events,
     hasFutureEvent,
   }: JobDetail): ReactElement {
@@ -49,6 +50,7 @@ export default function ApplicantsScreen({ route, navigation }: ScreenProps<"App
           <SummaryCard
             status={t("jobs.filledCount", { filled, headcount })}
             title={title}
+            detail={t("jobs.payPerEvent", { pay: formatMoney(pay, currency) })}
             progress={filled / headcount}
             onPress={() => navigation.navigate("Job", { jobId }, { pop: true })}
           />

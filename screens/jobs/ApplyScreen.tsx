@@ -76,7 +76,10 @@ function ApplicationForm({ detail: { job, availability } }: { detail: JobDetail 
         <EventRow
           event={job.firstEvent}
           title={job.title}
-          subtitle={joinParts(job.studio.name, `${formatMoney(job.pay, job.currency)} ${t("jobs.perEvent")}`)}
+          subtitle={joinParts(
+            job.studio.name,
+            t("jobs.payPerEvent", { pay: formatMoney(job.pay, job.currency) }),
+          )}
         />
       </RowGroup>
       {availability === "busy" && <Notice tone="warning" message={t("jobs.availability.notice.busy")} />}

@@ -47,7 +47,7 @@ const JOBS: [DemoJob; 9] = [
     DemoJob {
         studio: LAHORE_THIRD_STUDIO, title: "Walima, Gulberg", pay: 15_000, age_hours: 2,
         description: "Stage and family groups, and a three-minute same-day edit for the screen after dinner.",
-        events: &[("Walima", 33, "19:00", "22:00", "Mughal-e-Azam Banquet")],
+        events: &[("Walima", 32, "19:00", "22:00", "Mughal-e-Azam Banquet")],
         roles: &[(Photographer, 1), (VideoEditor, 1)],
         applications: &[],
     },
