@@ -41,9 +41,9 @@ export function CalendarEntryRow({ entry, date }: CalendarEntryRowProps): ReactE
       leading={times}
       title={formatEventTitle(title, event.name)}
       subtitle={joinParts(
+        crewCount > 0 && t("calendar.crewCount", { number: crewCount }),
         event.venue,
         !isOwner && counterpart?.name,
-        crewCount > 0 && t("calendar.crewCount", { number: crewCount }),
       )}
       trailing={entry.clashes.length > 0 && <ClashPill />}
       hasChevron={entry.clashes.length === 0}

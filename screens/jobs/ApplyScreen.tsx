@@ -77,8 +77,8 @@ function ApplicationForm({ detail: { job, availability } }: { detail: JobDetail 
           event={job.firstEvent}
           title={job.title}
           subtitle={joinParts(
-            job.studio.name,
             t("jobs.payPerEvent", { pay: formatMoney(job.pay, job.currency) }),
+            job.studio.name,
           )}
         />
       </RowGroup>

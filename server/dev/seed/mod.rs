@@ -7,7 +7,6 @@ mod agreements;
 mod availability;
 mod backups;
 mod bookings;
-mod calendar;
 mod chat;
 mod checklists;
 mod client_bookings;
@@ -46,7 +45,6 @@ pub async fn seed_all_features(demo: &Demo) {
         ("khata", khata::seed(demo).boxed_local()),
         ("bookings", bookings::seed(demo).boxed_local()),
         ("jobs", jobs::seed(demo).boxed_local()),
-        ("calendar", calendar::seed(demo).boxed_local()),
         ("availability", availability::seed(demo).boxed_local()),
         ("crew", crew::seed(demo).boxed_local()),
         ("hire_requests", hire_requests::seed(demo).boxed_local()),

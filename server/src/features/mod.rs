@@ -5,7 +5,6 @@ pub mod auth;
 pub mod availability;
 pub mod backups;
 pub mod bookings;
-pub mod calendar;
 pub mod chat;
 pub mod checklists;
 pub mod client_bookings;
@@ -45,7 +44,6 @@ pub fn router() -> OpenApiRouter<AppState> {
         .merge(availability::router())
         .merge(backups::router())
         .merge(bookings::router())
-        .merge(calendar::router())
         .merge(chat::router())
         .merge(checklists::router())
         .merge(client_bookings::router())

@@ -7,7 +7,6 @@ mod auth;
 mod availability;
 mod backups;
 mod bookings;
-mod calendar;
 mod chat;
 mod checklists;
 mod client_bookings;
