@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 
 import { NoBookingsState } from "@/components/bookings/NoBookingsState";
 import { CalendarEntryRow } from "@/components/calendar/CalendarEntryRow";
@@ -16,7 +15,6 @@ import { formatRelativeDate } from "@/utils/dateFormat";
 
 /** Every entry from today on, by day. */
 export function AgendaView({ onAdd }: { onAdd: () => void }): ReactElement {
-  const { t } = useTranslation();
   const today = useToday();
   const isDownloading = useDownloadProgress() !== null;
   const entries = useCalendarEntries(today);
