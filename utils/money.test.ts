@@ -1,6 +1,6 @@
 import { checkVectors } from "@/dev/testing/vectors";
 import amountInputs from "@/test-vectors/amount-inputs.json";
-import { formatMoney, parseAmount } from "@/utils/money";
+import { formatMoney, parseAmount, regroupDigits } from "@/utils/money";
 
 test("matches_amount_inputs_vectors", () => {
   checkVectors(amountInputs, ({ input }) => parseAmount(input));
@@ -26,4 +26,12 @@ test.each([
   [-2_000, "INR", "−₹2,000"],
 ])("formats %d %s as %s", (amount, currency, expected) => {
   expect(formatMoney(amount, currency)).toBe(expected);
+});
+
+test.each([
+  ["130000", "1,30,000"],
+  ["1,30,00", "13,000"],
+  ["1.5 lakh", "1.5 lakh"],
+])("regroups the typed amount %s as %s", (text, expected) => {
+  expect(regroupDigits(text, "PKR")).toBe(expected);
 });

@@ -37,6 +37,12 @@ export function groupDigits(amount: number, currency: string): string {
   return String(Math.abs(amount)).replace(boundaries, ",");
 }
 
+/** Groups plain digits again after each keystroke. Other text, such as "1.5 lakh", stays as typed. */
+export function regroupDigits(text: string, currency: string): string {
+  const digits = text.replace(/,/g, "");
+  return /^[1-9]\d{0,14}$/.test(digits) ? groupDigits(Number(digits), currency) : text;
+}
+
 export function formatMoney(amount: number, currency: string): string {
   return `${amount < 0 ? "−" : ""}${getCurrencyPrefix(currency)}${groupDigits(amount, currency)}`;
 }

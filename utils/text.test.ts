@@ -1,4 +1,4 @@
-import { detectDirection, detectScript, getInitials, splitScriptRuns } from "@/utils/text";
+import { detectDirection, detectScript, getInitials, joinParts, splitScriptRuns } from "@/utils/text";
 
 test("gives mixed text the script with the tallest line", () => {
   expect(detectScript("Sony کیمرا")).toBe("arabic");
@@ -26,4 +26,8 @@ test.each([
   ["📷", ""],
 ])("abbreviates %s as %s", (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test("isolates joined parts of different directions", () => {
+  expect(joinParts("Omar", "11 جنوری")).toBe("\u2068Omar\u2069 · \u206811 جنوری\u2069");
 });

@@ -43,9 +43,11 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
-/** Joins the present parts with a middle dot. */
+/** Joins the present parts with a middle dot. Parts of different directions are isolated from each other. */
 export function joinParts(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
+  const texts = parts.flatMap((part) => part || []);
+  const isMixed = new Set(texts.map(detectDirection)).size > 1;
+  return texts.map((text) => (isMixed ? `\u2068${text}\u2069` : text)).join(" · ");
 }
 
 /** Up to two letters for a Latin name, and one for other scripts, whose letters would join into a word. */

@@ -19,8 +19,10 @@ export async function readIssueSubject(connection: Connection, operation: Outbox
       return { title: operation.payload.name };
     case "ledgerEntry":
       return readEntrySubject(connection, operation.payload);
-    default:
-      return {};
+    case "quotation":
+      return { title: (await readRecord(connection, "client", operation.payload.clientId))?.name };
+    case "checklistItem":
+      return { title: (await readRecord(connection, "checklistItem", operation.recordId))?.text };
   }
 }
 

@@ -60,6 +60,15 @@ export const screenshots: ScreenshotDefinition[] = [
     params: findOmar,
     steps: ({ page, t }) => page.getByRole("button", { name: t("khata.reminder.title") }).click(),
   },
+  {
+    name: "client-picker",
+    route: "QuotationForm",
+    account: "lahore-studio",
+    steps: async ({ page, t }) => {
+      await page.getByRole("button", { name: `${t("quotations.client")}: ${t("common.choose")}` }).click();
+      await page.getByLabel(t("khata.picker.search")).fill("Mar");
+    },
+  },
   { name: "empty", route: "Khata", account: createStudio },
   { name: "ledger-empty", route: "ClientForm", account: createStudio, steps: addClient },
   {

@@ -23,7 +23,7 @@ import { getServices } from "@/services/registry";
 import { useCacheQuery } from "@/sync/hooks";
 import { queueUpsert } from "@/sync/session";
 import type { IsoDate } from "@/utils/dates";
-import { formatMoney, groupDigits } from "@/utils/money";
+import { formatMoney, groupDigits, regroupDigits } from "@/utils/money";
 import { optionalText, requiredAmount, requiredChoice, withErrorCode } from "@/utils/validation";
 
 type EntryFields = Omit<Schemas["LedgerEntryInput"], "type" | "currency" | "projectId">;
@@ -54,7 +54,7 @@ export default function LedgerEntryFormScreen({
   const account = useAccount();
   const draft = useCacheQuery({
     key: ["entryDraft", route.key],
-    // Read once: the draft's ids must not change while the form is open.
+    // Only the form's starting point, so it does not follow the cache.
     tables: [],
     read: (connection) => readEntryDraft(connection, route.params, account),
   });
@@ -102,6 +102,7 @@ function EntryForm({ draft, onSaved }: { draft: EntryDraft; onSaved: () => void 
           autoFocus
           currency={currency}
           {...form.bindField("amount")}
+          onChange={(text) => form.setValue("amount", regroupDigits(text, currency))}
         />
         {balance > 0 && form.values.amount === "" && (
           <Inline>

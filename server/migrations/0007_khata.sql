@@ -40,6 +40,7 @@ CREATE TABLE ledger_entries (
 );
 
 CREATE INDEX ledger_entries_client_idx ON ledger_entries (owner_id, client_id);
+CREATE INDEX ledger_entries_due_idx ON ledger_entries (owner_id, client_id) WHERE due_date IS NOT NULL;
 CREATE UNIQUE INDEX ledger_entries_booking_key ON ledger_entries (booking_id, owner_id)
     WHERE booking_id IS NOT NULL;
 CREATE INDEX ledger_entries_project_idx ON ledger_entries (project_id) WHERE project_id IS NOT NULL;

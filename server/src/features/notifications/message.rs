@@ -105,6 +105,44 @@ pub(super) fn render_text(kind: &str, params: &Params, language: Language) -> (S
         .map(String::as_str)
         .zip(values.iter().map(String::as_str))
         .collect();
-    let translate = |part: &str| language.translate_with(&format!("{kind}.{part}"), &arguments);
+    let translate = |part: &str| {
+        mark_direction(
+            language.translate_with(&format!("{kind}.{part}"), &arguments),
+            language,
+        )
+    };
     (translate("title"), translate("body"))
+}
+
+/// Keeps a sentence in its language's direction when it starts with a name in a script of the other one.
+fn mark_direction(sentence: String, language: Language) -> String {
+    let is_right_to_left = language == Language::Ur;
+    let mut letter_matches = sentence
+        .chars()
+        .filter(|character| character.is_alphabetic())
+        .map(|letter| ('\u{0600}'..='\u{06FF}').contains(&letter) == is_right_to_left);
+    let needs_mark = letter_matches.next() == Some(false) && letter_matches.any(|is_match| is_match);
+    match (needs_mark, is_right_to_left) {
+        (false, _) => sentence,
+        (true, true) => format!("\u{200F}{sentence}"),
+        (true, false) => format!("\u{200E}{sentence}"),
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn marks_an_english_sentence_that_starts_with_an_urdu_name() {
+        assert_eq!(
+            mark_direction("رفیق applied".into(), Language::En),
+            "\u{200E}رفیق applied"
+        );
+    }
+
+    #[test]
+    fn leaves_a_name_alone_unmarked() {
+        assert_eq!(mark_direction("Omar".into(), Language::Ur), "Omar");
+    }
 }
