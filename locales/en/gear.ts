@@ -1,1 +1,25 @@
-export const gear = { errors: {} };
+export const gear = {
+  title: "My Gear",
+  add: "Add gear",
+  edit: "Edit gear",
+  totalValue: "Total value",
+  itemCount_one: "{{count}} item",
+  itemCount_other: "{{count}} items",
+  private: "Only you see this",
+  emptyTitle: "No gear yet",
+  emptyMessage: "Keep your cameras, lenses and lights in one list, with their serial numbers and value.",
+  photo: "Photo",
+  name: "Name",
+  value: "Value",
+  serial: "Serial number",
+  serialHint: "Useful for insurance or a theft report. Only you see it.",
+  purchaseDate: "Purchase date",
+  listingPrivacy: "A listing takes the name and photo, never the serial number or value.",
+  deleteTitle: "Delete this item?",
+  deleteMessage: "Listings that you made from it stay in the Market.",
+  errors: {
+    gear_inventory_full: "You can keep up to {{limit}} items.",
+    gear_photo_in_use: "This photo belongs to another item. Remove it and add it again.",
+    purchase_date_in_future: "Choose today or an earlier day.",
+  },
+};

@@ -1,3 +1,32 @@
 import type { community as english } from "@/locales/en/community";
 
-export const community: typeof english = { errors: {} };
+export const community: typeof english = {
+  post: "पोस्ट",
+  newPost: "नई पोस्ट",
+  editPost: "पोस्ट बदलें",
+  publish: "पोस्ट करें",
+  audience: "लम्हा पर सबको दिखेगी",
+  text: "आप क्या शेयर करना चाहेंगे?",
+  textExample: "कोई पसंदीदा शॉट, टिप या सवाल",
+  photosHint: "सिर्फ़ अपना काम डालें, परिवार की अनुमति से।",
+  emptyTitle: "अभी कोई पोस्ट नहीं",
+  emptyMessage: "अपना काम दिखाएँ, या साथियों से कुछ पूछें।",
+  edited: "बदला गया",
+  like: "लाइक",
+  likeCount_one: "{{count}} लाइक",
+  likeCount_other: "{{count}} लाइक",
+  comment: "कमेंट",
+  commentCount_one: "{{count}} कमेंट",
+  commentCount_other: "{{count}} कमेंट",
+  noComments: "अभी कोई कमेंट नहीं। पहला कमेंट आप करें।",
+  addComment: "कमेंट लिखें",
+  editComment: "अपना कमेंट बदलें",
+  send: "भेजें",
+  menus: { post: "पोस्ट के विकल्प", comment: "कमेंट के विकल्प" },
+  deleteQuestions: { post: "यह पोस्ट और इसके कमेंट हटाएँ?", comment: "यह कमेंट हटाएँ?" },
+  errors: {
+    not_content_author: "इसे सिर्फ़ लिखने वाला बदल सकता है।",
+    post_empty: "कुछ लिखें या फ़ोटो जोड़ें।",
+    post_photo_in_use: "एक फ़ोटो पहले से किसी पोस्ट में है। उसे हटाकर फिर जोड़ें।",
+  },
+};

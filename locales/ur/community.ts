@@ -1,3 +1,32 @@
 import type { community as english } from "@/locales/en/community";
 
-export const community: typeof english = { errors: {} };
+export const community: typeof english = {
+  post: "پوسٹ",
+  newPost: "نئی پوسٹ",
+  editPost: "پوسٹ میں ترمیم",
+  publish: "پوسٹ کریں",
+  audience: "لمحہ پر سب کو نظر آئے گی",
+  text: "آپ کیا شیئر کرنا چاہیں گے؟",
+  textExample: "کوئی پسندیدہ شاٹ، مشورہ یا سوال",
+  photosHint: "صرف اپنا کام لگائیں، گھر والوں کی اجازت سے۔",
+  emptyTitle: "ابھی کوئی پوسٹ نہیں",
+  emptyMessage: "اپنا کام دکھائیں، یا ساتھیوں سے کچھ پوچھیں۔",
+  edited: "ترمیم شدہ",
+  like: "لائک",
+  likeCount_one: "{{count}} لائک",
+  likeCount_other: "{{count}} لائک",
+  comment: "تبصرہ",
+  commentCount_one: "{{count}} تبصرہ",
+  commentCount_other: "{{count}} تبصرے",
+  noComments: "ابھی کوئی تبصرہ نہیں۔ پہلا تبصرہ آپ کریں۔",
+  addComment: "تبصرہ لکھیں",
+  editComment: "اپنا تبصرہ بدلیں",
+  send: "بھیجیں",
+  menus: { post: "پوسٹ کے اختیارات", comment: "تبصرے کے اختیارات" },
+  deleteQuestions: { post: "یہ پوسٹ اور اس کے تبصرے حذف کریں؟", comment: "یہ تبصرہ حذف کریں؟" },
+  errors: {
+    not_content_author: "اسے صرف لکھنے والا بدل سکتا ہے۔",
+    post_empty: "کچھ لکھیں یا تصویر لگائیں۔",
+    post_photo_in_use: "ایک تصویر پہلے ہی کسی پوسٹ میں ہے۔ اسے ہٹا کر دوبارہ لگائیں۔",
+  },
+};

@@ -27,6 +27,9 @@ pub struct AuthenticatedUser {
 /// An authenticated studio; other roles get 403.
 pub struct StudioUser(pub AuthenticatedUser);
 
+/// An authenticated freelancer or studio. A client account has no public profile and gets 403.
+pub struct ProfileUser(pub AuthenticatedUser);
+
 impl AuthenticatedUser {
     /// Returns the calendar date at `now` in the user's city.
     pub fn get_today(&self, now: DateTime<Utc>) -> NaiveDate {
@@ -70,6 +73,18 @@ impl FromRequestParts<AppState> for StudioUser {
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let user = <AuthenticatedUser as FromRequestParts<_>>::from_request_parts(parts, state).await?;
         if user.role != UserRole::Studio {
+            return Err(ApiError::Forbidden);
+        }
+        Ok(Self(user))
+    }
+}
+
+impl FromRequestParts<AppState> for ProfileUser {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let user = <AuthenticatedUser as FromRequestParts<_>>::from_request_parts(parts, state).await?;
+        if user.role == UserRole::Client {
             return Err(ApiError::Forbidden);
         }
         Ok(Self(user))

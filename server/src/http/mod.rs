@@ -6,7 +6,7 @@ mod extractors;
 mod paging;
 pub mod validation;
 
-pub use authentication::{AuthenticatedUser, StudioUser};
+pub use authentication::{AuthenticatedUser, ProfileUser, StudioUser};
 pub use client_address::ClientAddress;
 pub use extractors::{Json, Path, Query};
 pub use paging::{Page, PageQuery};

@@ -12,8 +12,7 @@ use super::{
 use crate::{
     domain::cities::require_city,
     error::ApiResult,
-    features::market::profile_user::ProfileUser,
-    http::{AuthenticatedUser, Json, Page, PageQuery, Path, Query},
+    http::{AuthenticatedUser, Json, Page, PageQuery, Path, ProfileUser, Query},
     rate_limit::RateLimit,
     state::AppState,
 };

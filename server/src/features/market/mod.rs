@@ -3,7 +3,6 @@
 mod errors;
 mod handlers;
 mod page;
-pub mod profile_user;
 mod queries;
 mod reviews;
 mod rules;

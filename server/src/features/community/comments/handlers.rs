@@ -9,8 +9,7 @@ use super::{
 use crate::{
     error::{ApiError, ApiResult},
     features::community::{errors::NOT_CONTENT_AUTHOR, queries::lock_post, service::build_notification},
-    features::market::profile_user::ProfileUser,
-    http::{AuthenticatedUser, Json, Page, PageQuery, Path, Query},
+    http::{AuthenticatedUser, Json, Page, PageQuery, Path, ProfileUser, Query},
     rate_limit::RateLimit,
     state::AppState,
     write_transaction::WriteTransaction,
