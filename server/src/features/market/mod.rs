@@ -5,7 +5,7 @@ mod handlers;
 mod page;
 mod queries;
 mod reviews;
-mod rules;
+pub mod rules;
 mod search;
 mod search_text;
 pub mod service;

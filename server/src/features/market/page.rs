@@ -2,11 +2,10 @@
 
 use askama::Template;
 use axum::{extract::State, response::Response};
-use url::Url;
 use uuid::Uuid;
 
 use super::{
-    service,
+    rules, service,
     types::{Listing, ListingCondition, ListingStatus, RentalUnit},
 };
 use crate::{
@@ -39,8 +38,7 @@ impl ListingPage {
     }
 
     fn get_preview_host(&self) -> Option<String> {
-        let url = Url::parse(self.listing.preview_url.as_deref()?).ok()?;
-        url.host_str().map(str::to_owned)
+        rules::get_preview_host(self.listing.preview_url.as_deref()?)
     }
 
     fn translate_rental_unit(&self) -> Option<String> {

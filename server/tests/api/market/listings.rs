@@ -1,9 +1,17 @@
+use lamha_server::features::market::rules::get_preview_host;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{create_listing, list_titles, save_listing, set_status};
-use crate::harness::{ResponseExt, TestApp};
+use crate::harness::{ResponseExt, TestApp, run_vectors};
+
+#[test]
+fn matches_preview_urls_vectors() {
+    run_vectors("preview-urls.json", |case| {
+        json!(get_preview_host(case["input"].as_str().unwrap()))
+    });
+}
 
 #[sqlx::test(migrations = false)]
 async fn a_sold_listing_leaves_the_market_and_stays_in_the_sellers_list(pool: PgPool) {
