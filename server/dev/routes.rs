@@ -3,6 +3,7 @@
 use axum::{
     Extension, Json, Router,
     extract::{Query, State},
+    response::{IntoResponse, Redirect},
     routing::{get, post},
 };
 use lamha_server::{
@@ -15,7 +16,10 @@ use serde::Deserialize;
 use serde_json::{Value, json};
 
 use crate::{
-    seed::users::{DEMO_USERS, LOGIN_USERS},
+    seed::{
+        staff::create_demo_staff_session,
+        users::{DEMO_USERS, LOGIN_USERS},
+    },
     support::{accounts, fakes::Fakes},
 };
 
@@ -29,12 +33,18 @@ struct CodeQuery {
     identifier: String,
 }
 
+#[derive(Deserialize)]
+struct StaffPageQuery {
+    page: Option<String>,
+}
+
 pub fn build_dev_router(state: AppState, fakes: Fakes) -> Router {
     Router::new()
         .route("/dev/demo-accounts", get(list_demo_accounts))
         .route("/dev/sign-in", post(sign_in_demo_user))
         .route("/dev/accounts", post(create_account))
         .route("/dev/codes", get(get_last_code))
+        .route("/dev/staff-sign-in", get(sign_in_demo_staff))
         .layer(Extension(fakes))
         .with_state(state)
 }
@@ -55,6 +65,21 @@ async fn sign_in_demo_user(
         .find(|user| user.key == input.key)
         .ok_or(ApiError::NotFound)?;
     sessions::create_session(&state, user.get_id()).await.map(Json)
+}
+
+/// Opens the staff console at `/staff/{page}` as the demo staff member.
+async fn sign_in_demo_staff(
+    State(state): State<AppState>,
+    Query(query): Query<StaffPageQuery>,
+) -> ApiResult<impl IntoResponse> {
+    let cookies = create_demo_staff_session(&state).await?;
+    Ok((
+        cookies,
+        Redirect::to(&format!(
+            "/staff/{}",
+            query.page.as_deref().unwrap_or("verifications")
+        )),
+    ))
 }
 
 async fn create_account(

@@ -2,7 +2,7 @@ use std::process::ExitCode;
 
 use clap::{Parser, Subcommand};
 use lamha_server::{
-    config::Config, database, error::BoxError, router::build_router, server, state::AppState,
+    config::Config, database, error::BoxError, features::staff, router::build_router, server, state::AppState,
 };
 use tokio::net::TcpListener;
 use tracing_subscriber::EnvFilter;
@@ -23,6 +23,10 @@ struct Arguments {
 enum Command {
     /// Migrates the database and serves the API (the default).
     Serve,
+    /// Creates a staff account for the console at /staff.
+    AddStaff { email: String, name: String },
+    /// Deactivates a staff account and ends its sessions.
+    RemoveStaff { email: String },
 }
 
 #[tokio::main]
@@ -54,5 +58,7 @@ async fn run_command(Arguments { config, command }: Arguments) -> Result<(), Box
             let listener = TcpListener::bind((config.host, config.port)).await?;
             server::serve(listener, build_router(state.clone()), state).await
         }
+        Command::AddStaff { email, name } => staff::accounts::add_staff(&pool, &email, &name).await.map(drop),
+        Command::RemoveStaff { email } => staff::accounts::remove_staff(&pool, &email).await,
     }
 }

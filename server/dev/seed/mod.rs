@@ -27,7 +27,7 @@ mod projects;
 mod quotations;
 mod reminders;
 mod reviews;
-mod staff;
+pub mod staff;
 mod support;
 mod sync;
 mod verification;

@@ -7,7 +7,7 @@ mod handlers;
 mod lists;
 mod queries;
 mod rules;
-mod service;
+pub mod service;
 pub mod types;
 
 use utoipa_axum::{router::OpenApiRouter, routes};

@@ -9,7 +9,10 @@ use super::{
 use crate::{
     domain::{UserRole, cities},
     error::{ApiError, ApiResult},
-    features::media::{self, types::MediaPurpose},
+    features::{
+        media::{self, types::MediaPurpose},
+        verification,
+    },
     state::AppState,
 };
 
@@ -32,6 +35,10 @@ pub async fn save_profile(state: &AppState, user_id: Uuid, input: &ProfileInput)
     let logo_ids = input.logo_id.as_slice();
     media::service::attach_media(&mut *transaction, user_id, MediaPurpose::Logo, logo_ids, "logoId").await?;
     queries::update_profile(&mut *transaction, user_id, input, city, location).await?;
+    if previous.name != input.name {
+        verification::service::reopen_after_rename(&mut transaction, user_id, &previous.name, state.now())
+            .await?;
+    }
     if previous.logo_id != input.logo_id {
         media::service::delete_media(&mut *transaction, previous.logo_id.as_slice()).await?;
     }

@@ -1,1 +1,4 @@
-
+pub mod browser;
+mod reports;
+mod sessions;
+mod users;
