@@ -8,7 +8,10 @@ import type { IconName } from "@/constants/icons";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
-export interface RowProps extends Pick<TouchableProps, "onPress" | "onLongPress" | "role" | "aria-checked"> {
+export interface RowProps extends Pick<
+  TouchableProps,
+  "onPress" | "onLongPress" | "role" | "aria-checked" | "aria-expanded"
+> {
   /** A string, or an element such as `UserName`. */
   title: ReactNode;
   subtitle?: ReactNode;
