@@ -13,6 +13,7 @@ import { UserName } from "@/components/UserName";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useLanguage } from "@/hooks/useLanguage";
 import { getCityName } from "@/utils/cities";
+import { joinParts } from "@/utils/text";
 
 function StudioCard({ studio }: { studio: DirectoryStudio }): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ function StudioCard({ studio }: { studio: DirectoryStudio }): ReactElement {
       <UserName user={user} numberOfLines={2} />
       {skills.length > 0 && (
         <AppText variant="secondary" color="secondary" numberOfLines={1}>
-          {skills.join(t("hire.listSeparator"))}
+          {joinParts(...skills)}
         </AppText>
       )}
       <Rating average={studio.ratingAverage} count={studio.ratingCount} />

@@ -109,7 +109,7 @@ export const screenshots: ScreenshotDefinition[] = [
   {
     name: "availability-prompt",
     route: "Home",
-    account: () => createAccount({ role: "freelancer", cityId: "pk-multan" }),
+    account: () => createAccount({ role: "freelancer" }),
   },
   {
     name: "review-prompt",

@@ -21,7 +21,7 @@ export const hire: typeof english = {
     wholeCity: "پورا شہر",
     km: "{{number}} کلومیٹر",
     underOneKm: "1 کلومیٹر سے کم",
-    postJob: "جاب پوسٹ کریں",
+    postJob: "کام پوسٹ کریں",
     empty: {
       area: {
         title: "یہاں ابھی کوئی کریو نہیں",
@@ -38,7 +38,7 @@ export const hire: typeof english = {
     },
   },
   studios: {
-    search: "شہر {{city}} میں اسٹوڈیو تلاش کریں",
+    search: "{{city}} میں اسٹوڈیو تلاش کریں",
     emptyTitle: "ابھی {{city}} میں کوئی اسٹوڈیو نہیں",
     emptyMessage: "جو اسٹوڈیو لمحہ پر آئیں گے، یہاں نظر آئیں گے۔",
     changeCity: "دوسرا شہر چنیں",
@@ -68,7 +68,7 @@ export const hire: typeof english = {
     unsavedToast: "پسندیدہ کریو سے ہٹا دیا",
   },
   form: {
-    open: "کام کی درخواست بھیجیں",
+    open: "ہائر کی درخواست بھیجیں",
     send: "درخواست بھیجیں",
     defaultEventName: "شادی",
     dayRate: "ایک دن کا ریٹ {{amount}}",
@@ -79,8 +79,8 @@ export const hire: typeof english = {
     sentToast: "درخواست {{name}} کو بھیج دی گئی",
   },
   requests: {
-    title: "کام کی درخواستیں",
-    one: "کام کی درخواست",
+    title: "ہائر کی درخواستیں",
+    one: "ہائر کی درخواست",
     received: {
       label: "موصول ہوئیں",
       emptyTitle: "ابھی کوئی درخواست نہیں",

@@ -1,8 +1,8 @@
 _version: 2
 hire_requests.received.title:
   en: "Hire request from %{name}"
-  ur: "کام کی درخواست، %{name} کی طرف سے"
-  hi: "%{name} की ओर से काम की रिक्वेस्ट"
+  ur: "ہائر کی درخواست، %{name} کی طرف سے"
+  hi: "%{name} की ओर से हायर अनुरोध"
 hire_requests.received.body:
   en: "%{event} on %{date}, for %{fee}."
   ur: "%{date} کو %{event}، فیس %{fee}۔"
@@ -10,7 +10,7 @@ hire_requests.received.body:
 hire_requests.accepted.title:
   en: "%{name} accepted your request"
   ur: "آپ کی درخواست %{name} نے قبول کر لی"
-  hi: "%{name} ने आपकी रिक्वेस्ट स्वीकार कर ली"
+  hi: "%{name} ने आपका अनुरोध स्वीकार कर लिया"
 hire_requests.accepted.body:
   en: "%{event} on %{date} is booked."
   ur: "%{date} کو %{event} کی بکنگ پکی ہو گئی۔"
@@ -22,19 +22,19 @@ hire_requests.declined.title:
 hire_requests.declined.body:
   en: "See who else is free for %{event} on %{date}."
   ur: "دیکھیں %{date} کو %{event} کے لیے اور کون فارغ ہے۔"
-  hi: "देखें %{date} को %{event} के लिए और कौन खाली है।"
+  hi: "देखें %{date} को %{event} के लिए और कौन फ़्री है।"
 hire_requests.cancelled.title:
   en: "%{name} cancelled a hire request"
-  ur: "کام کی درخواست %{name} نے واپس لے لی"
-  hi: "%{name} ने रिक्वेस्ट वापस ले ली"
+  ur: "ہائر کی درخواست %{name} نے واپس لے لی"
+  hi: "%{name} ने अनुरोध वापस ले लिया"
 hire_requests.cancelled.body:
   en: "%{event} on %{date} no longer needs your answer."
   ur: "%{date} کو %{event} کے لیے اب آپ کے جواب کی ضرورت نہیں۔"
   hi: "%{date} को %{event} के लिए अब आपके जवाब की ज़रूरत नहीं।"
 hire_requests.changed.title:
   en: "%{name} changed a hire request"
-  ur: "کام کی درخواست میں %{name} نے تبدیلی کی"
-  hi: "%{name} ने रिक्वेस्ट में बदलाव किया"
+  ur: "ہائر کی درخواست میں %{name} نے تبدیلی کی"
+  hi: "%{name} ने अनुरोध में बदलाव किया"
 hire_requests.changed.body:
   en: "Check the new details of %{event} on %{date}."
   ur: "%{date} کو %{event} کی نئی تفصیل دیکھ لیں۔"
@@ -42,7 +42,7 @@ hire_requests.changed.body:
 hire_requests.expired.title:
   en: "Your hire request expired"
   ur: "آپ کی درخواست کی میعاد ختم ہو گئی"
-  hi: "आपकी रिक्वेस्ट का समय निकल गया"
+  hi: "आपके अनुरोध का समय निकल गया"
 hire_requests.expired.body:
   en: "%{name} did not reply about %{event} on %{date}."
   ur: "%{date} کو %{event} کے لیے %{name} نے جواب نہیں دیا۔"
