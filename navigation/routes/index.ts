@@ -1,4 +1,5 @@
 import { type AgreementRoutes, agreementScreens } from "@/navigation/routes/agreements";
+import { type BackupRoutes, backupScreens } from "@/navigation/routes/backups";
 import { type BookingRoutes, bookingScreens } from "@/navigation/routes/bookings";
 import { type ChatRoutes, chatScreens } from "@/navigation/routes/chat";
 import { type HireRoutes, hireScreens } from "@/navigation/routes/hire";
@@ -14,6 +15,7 @@ import { type SupportRoutes, supportScreens } from "@/navigation/routes/support"
 import type { ScreenRegistry } from "@/navigation/screenRegistry";
 
 export type FeatureRoutes = AgreementRoutes &
+  BackupRoutes &
   BookingRoutes &
   ChatRoutes &
   HireRoutes &
@@ -30,6 +32,7 @@ export type FeatureRoutes = AgreementRoutes &
 /** The screens above the tabs. */
 export const featureScreens: ScreenRegistry<FeatureRoutes> = {
   ...agreementScreens,
+  ...backupScreens,
   ...bookingScreens,
   ...chatScreens,
   ...hireScreens,

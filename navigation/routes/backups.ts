@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from "@/navigation/screenRegistry";
+
+export type BackupRoutes = {
+  Backup: undefined;
+};
+
+export const backupScreens: ScreenRegistry<BackupRoutes> = {};
