@@ -44,7 +44,7 @@ export function ApplicantCard({ applicant, jobId, canAccept }: ApplicantCardProp
           <Avatar name={user.name} logoId={user.logoId} />
           <Stack gap="none" isFlexible>
             <UserName user={user} variant="heading" />
-            <Inline>
+            <Inline isWrapping>
               <AppText variant="secondary" color="secondary">
                 {t(`common.roles.${application.role}`)}
               </AppText>

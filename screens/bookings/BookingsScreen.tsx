@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { EventRow } from "@/components/bookings/EventRow";
 import { NoBookingsState } from "@/components/bookings/NoBookingsState";
+import { ClashPill } from "@/components/calendar/ClashPill";
 import { List } from "@/components/layout/List";
 import { Screen } from "@/components/layout/Screen";
 import { Toolbar } from "@/components/layout/Toolbar";
@@ -16,12 +17,18 @@ import type { BookingFilter } from "@/sync/bookingQueries";
 import { useDownloadProgress } from "@/sync/hooks";
 import { syncNow } from "@/sync/session";
 import { getCounterpartName } from "@/utils/bookings";
-import type { Booking } from "@/utils/calendar";
+import { type Booking, buildCalendarEntries, type CalendarEntry } from "@/utils/calendar";
 import { formatDate, formatTimeRange } from "@/utils/dateFormat";
 import { formatEventTitle } from "@/utils/events";
 import { joinParts } from "@/utils/text";
 
 const FILTERS: BookingFilter[] = ["upcoming", "past", "cancelled"];
+
+/** Upcoming bookings take one row per event. The others keep their own rows, for their reviews and reasons. */
+function buildRows(bookings: Booking[], filter: BookingFilter): CalendarEntry[] {
+  if (filter === "upcoming") return buildCalendarEntries(bookings);
+  return bookings.map((booking) => ({ booking, crewBookings: [], clashes: [] }));
+}
 
 export default function BookingsScreen({ navigation }: ScreenProps<"Bookings">): ReactElement {
   const { t } = useTranslation();
@@ -30,14 +37,18 @@ export default function BookingsScreen({ navigation }: ScreenProps<"Bookings">):
   const bookings = useBookings(filter);
   const addBooking = (): void => navigation.navigate("BookingForm");
 
-  const renderBooking = (booking: Booking): ReactElement => (
+  const renderRow = ({ booking, crewBookings, clashes }: CalendarEntry): ReactElement => (
     <EventRow
       event={booking.event}
       title={formatEventTitle(booking.title, booking.event.name)}
       subtitle={joinParts(
         formatTimeRange(booking.event.startTime, booking.event.endTime),
-        getCounterpartName(booking) || booking.event.venue,
+        crewBookings.length > 1
+          ? t("calendar.crewCount", { number: crewBookings.length })
+          : getCounterpartName(booking) || booking.event.venue,
       )}
+      trailing={clashes.length > 0 && <ClashPill />}
+      hasChevron={clashes.length === 0}
       onPress={() => navigation.navigate("Booking", { bookingId: booking.id })}
     />
   );
@@ -58,10 +69,10 @@ export default function BookingsScreen({ navigation }: ScreenProps<"Bookings">):
           <List
             key={filter}
             layout="rows"
-            items={items}
-            getKey={(booking) => booking.id}
-            getSectionTitle={(booking) => formatDate(booking.event.date, "month")}
-            renderItem={renderBooking}
+            items={buildRows(items, filter)}
+            getKey={({ booking }) => booking.id}
+            getSectionTitle={({ booking }) => formatDate(booking.event.date, "month")}
+            renderItem={renderRow}
             header={<SyncNotice />}
             empty={
               isDownloading ? (
