@@ -2,6 +2,7 @@
 //! A page's template extends `layout/base.html` and has a field `page: PageContext`.
 
 mod context;
+mod form;
 pub mod static_files;
 
 use askama::Template;
@@ -12,6 +13,7 @@ use axum::{
     response::{Html, IntoResponse, Response},
 };
 pub use context::PageContext;
+pub use form::{Form, FormErrors};
 
 use crate::error::{ApiError, ApiResult};
 

@@ -8,7 +8,7 @@ use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::limits::MAX_NAME_LENGTH;
+use crate::{domain::{Language, date_format::{format_long_date, format_time}}, limits::MAX_NAME_LENGTH};
 
 pub const MAX_VENUE_LENGTH: usize = 200;
 const SUPPORTED_YEARS: std::ops::RangeInclusive<i32> = 2000..=2100;
@@ -56,6 +56,18 @@ impl Event {
             title.to_owned()
         } else {
             format!("{title}: {}", self.name)
+        }
+    }
+
+    /// Returns "10 March 2027 · 8 pm – 2 am", or the date alone for a whole day.
+    pub fn format_schedule(&self, language: Language) -> String {
+        let date = format_long_date(self.date, language);
+        let times = [self.start_time, self.end_time].into_iter().flatten();
+        let times: Vec<String> = times.map(|time| format_time(time.0, language)).collect();
+        if times.is_empty() {
+            date
+        } else {
+            format!("{date} · {}", times.join(" – "))
         }
     }
 

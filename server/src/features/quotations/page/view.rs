@@ -9,7 +9,7 @@ use super::{
 use crate::{
     domain::{
         Money,
-        date_format::{format_long_date, format_time},
+        date_format::format_long_date,
     },
     error::ApiResult,
     features::{
@@ -101,15 +101,7 @@ impl<'a> QuotationPage<'a> {
 
     /// Formats like "10 March 2027 · 8 pm – 2 am".
     fn format_event_time(&self, event: &Event) -> String {
-        let language = self.page.language;
-        let date = format_long_date(event.date, language);
-        let times = [event.start_time, event.end_time].into_iter().flatten();
-        let times: Vec<String> = times.map(|time| format_time(time.0, language)).collect();
-        if times.is_empty() {
-            date
-        } else {
-            format!("{date} · {}", times.join(" – "))
-        }
+        event.format_schedule(self.page.language)
     }
 
     /// Returns the due date unless the milestone's own text has it.
