@@ -1,3 +1,5 @@
+import type { ComponentType } from "react";
+
 import type { LayoutDirection } from "@/constants/languages";
 
 export type Unsubscribe = () => void;
@@ -123,6 +125,13 @@ export interface SystemService {
   linkPrefixes: string[];
 }
 
+export interface SignaturePadProps {
+  onStrokeStart: () => void;
+  onStrokeEnd: () => void;
+  /** Receives the whole drawing as a PNG data URL after each stroke. */
+  onChange: (dataUrl: string) => void;
+}
+
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
 export interface Services {
   fetch: (request: Request) => Promise<Response>;
@@ -138,4 +147,6 @@ export interface Services {
   location: LocationService;
   notifications: NotificationService;
   system: SystemService;
+  /** Fills its parent and draws in dark ink. Remounting clears it. */
+  SignaturePad: ComponentType<SignaturePadProps>;
 }

@@ -24,6 +24,8 @@ interface FormScreenProps extends HeaderProps {
   /** "Save" by default. */
   submitLabel?: string;
   isDestructive?: boolean;
+  /** For a field that takes drags, such as a signature pad. */
+  isScrollLocked?: boolean;
   /** Shown above the submit button, such as a live total. */
   summary?: ReactNode;
   /** Called when the user confirms leaving without saving. */
@@ -58,6 +60,7 @@ export function FormScreen({
   form,
   submitLabel,
   isDestructive,
+  isScrollLocked,
   summary,
   onDiscard,
   children,
@@ -88,6 +91,7 @@ export function FormScreen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={KEYBOARD_CLEARANCE}
+        scrollEnabled={!isScrollLocked}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -3,6 +3,7 @@ import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 import { browserFiles } from "@/dev/browser/files";
 import { browserImages } from "@/dev/browser/images";
 import { browserShare } from "@/dev/browser/share";
+import { BrowserSignaturePad } from "@/dev/browser/SignaturePad";
 import type { KeyValueStorage, LocationService, Services, SystemService } from "@/services/types";
 
 const keyValue: KeyValueStorage = {
@@ -74,4 +75,5 @@ export const browserServices: Services = {
     subscribeToTaps: () => () => undefined,
   },
   system,
+  SignaturePad: BrowserSignaturePad,
 };

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Database, KeyValueStorage, Services, SessionStorage, StoredSession } from "@/services/types";
 import { TestApi } from "./testApi";
 import { createTestDatabase } from "./testDatabase";
+import { TestSignaturePad } from "./TestSignaturePad";
 
 export const TEST_API_URL = "http://api.test";
 
@@ -98,6 +99,7 @@ export function createTestServices(api: TestApi = new TestApi()): TestServices {
     deleteDatabase: async (name) => void databases.delete(name),
     session: createSessionStorage(),
     keyValue: createKeyValueStorage(),
+    SignaturePad: TestSignaturePad,
     setIsOnline(value) {
       isOnline = value;
       connectivityListeners.forEach((listener) => listener(value));

@@ -1,1 +1,34 @@
-export const clientBookings = { errors: {} };
+export const clientBookings = {
+  title: "Booking requests",
+  singular: "Booking request",
+  emptyTitle: "No requests yet",
+  emptyMessage: "Share your profile page. Families can ask for a date there, without the app.",
+  shareProfile: "Share my profile",
+  stages: {
+    new: "New",
+    accepted: "Accepted",
+    declined: "Declined",
+    missed: "Date passed",
+    cancelled: "Cancelled",
+  },
+  package: "Package they asked for",
+  message: "Their message",
+  reply: "Your note",
+  contact: "Contact, confirmed by a code",
+  whatsApp: "WhatsApp",
+  email: "E-mail",
+  accept: "Accept",
+  acceptedToast: "Added to your Calendar and Khata",
+  makeQuotation: "Make a quotation",
+  viewQuotation: "View the quotation",
+  decline: {
+    label: "Decline",
+    title: "Decline request",
+    replyHint: "The client sees it with your answer.",
+  },
+  errors: {
+    booking_request_answered: "This request was already answered.",
+    booking_request_past: "The date of this request has passed.",
+    own_profile: "You can’t send a request to yourself.",
+  },
+};

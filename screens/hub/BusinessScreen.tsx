@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useNewBookingRequestCount } from "@/api/bookingRequests";
+import { CountBadge } from "@/components/CountBadge";
 import { BalanceCard } from "@/components/hub/BalanceCard";
 import { NextEventCard } from "@/components/hub/NextEventCard";
 import { Body } from "@/components/layout/Body";
@@ -60,6 +62,7 @@ function useRowMarks(clashCount: number): Partial<Record<SectionRoute, ReactNode
   const today = useToday();
   const { data: projects = [] } = useRecords("project");
   const { data: deliverables = [] } = useRecords("deliverable");
+  const newRequestCount = useNewBookingRequestCount();
   const activeProjectCount = projects.filter(
     ({ status }) => status !== "delivered" && status !== "closed",
   ).length;
@@ -69,6 +72,7 @@ function useRowMarks(clashCount: number): Partial<Record<SectionRoute, ReactNode
   return {
     Calendar: clashCount > 0 && <StatusPill tone="error" label={t("hub.clashes", { count: clashCount })} />,
     Projects: activeProjectCount > 0 && String(activeProjectCount),
+    BookingRequests: newRequestCount > 0 && <CountBadge count={newRequestCount} />,
     Deliverables: overdueCount > 0 && (
       <StatusPill tone="warning" label={t("hub.overdue", { count: overdueCount })} />
     ),

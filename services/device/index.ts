@@ -6,6 +6,7 @@ import { deviceImages } from "@/services/device/images";
 import { deviceLocation } from "@/services/device/location";
 import { deviceNotifications } from "@/services/device/notifications";
 import { deviceShare } from "@/services/device/share";
+import { DeviceSignaturePad } from "@/services/device/SignaturePad";
 import { deviceKeyValue, deviceSession } from "@/services/device/storage";
 import { deviceSystem } from "@/services/device/system";
 import type { Services } from "@/services/types";
@@ -24,4 +25,5 @@ export const deviceServices: Services = {
   location: deviceLocation,
   notifications: deviceNotifications,
   system: deviceSystem,
+  SignaturePad: DeviceSignaturePad,
 };

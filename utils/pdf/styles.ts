@@ -44,6 +44,7 @@ tr, .panel, .totals, .unbroken { break-inside: avoid; }
 .tiles { display: flex; flex-wrap: wrap; gap: 8pt; }
 .tiles > * { flex: 1 1 22%; }
 .panel { padding: 12pt 14pt; border-radius: 10pt; background: ${colors.screen}; }
+.signature { display: block; max-width: 100%; height: 54pt; margin-block: 6pt; object-fit: contain; }
 .totals { width: 55%; margin-inline-start: auto; }
 .columns .totals { width: 100%; }
 .panel .totals td { padding-inline: 0; }

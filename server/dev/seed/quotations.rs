@@ -43,7 +43,7 @@ struct Offer {
 }
 
 const VALIDITY_DAYS: i64 = 14;
-const BROWSER: &str = "Mozilla/5.0 (Linux; Android 14) Chrome/130.0 Mobile";
+pub(super) const BROWSER: &str = "Mozilla/5.0 (Linux; Android 14) Chrome/130.0 Mobile";
 
 #[rustfmt::skip]
 const LAHORE_OFFERS: &[Offer] = &[
@@ -125,7 +125,7 @@ async fn seed_offer(demo: &Demo, owner: DemoUser, offer: &Offer, pricing: (&str,
         .assert_status_see_other();
 }
 
-async fn create_client(demo: &Demo, owner_id: Uuid, name: &str) -> Uuid {
+pub(super) async fn create_client(demo: &Demo, owner_id: Uuid, name: &str) -> Uuid {
     let identity = ClientIdentity {
         kind: ClientKind::Client,
         name,

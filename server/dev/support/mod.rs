@@ -6,3 +6,4 @@ pub mod client;
 pub mod device;
 pub mod fakes;
 pub mod pictures;
+pub mod signature;

@@ -26,7 +26,9 @@ impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for Form<T> {
         let fields = pairs
             .into_iter()
             .map(|(name, value)| (name, clean_text(&value.replace("\r\n", "\n"))));
-        serde_json::from_value(fields.collect()).map(Self).map_err(|_| ApiError::InvalidInput(vec![]))
+        serde_json::from_value(fields.collect())
+            .map(Self)
+            .map_err(|_| ApiError::InvalidInput(vec![]))
     }
 }
 
@@ -45,18 +47,27 @@ impl FormErrors {
         let Err(error) = outcome else {
             return Ok(Self::default());
         };
-        if !matches!(error, ApiError::InvalidInput(_) | ApiError::Refused { .. } | ApiError::RateLimited { .. }) {
+        if !matches!(
+            error,
+            ApiError::InvalidInput(_) | ApiError::Refused { .. } | ApiError::RateLimited { .. }
+        ) {
             return Err(error);
         }
         let status = error.get_status();
         let body = error.into_body();
         let translate_field = |FieldError { field, code, limit }: FieldError| {
             let limit = limit.unwrap_or_default().to_string();
-            (field, language.translate_with(&format!("forms.errors.{code}"), &[("limit", &limit)]))
+            (
+                field,
+                language.translate_with(&format!("forms.errors.{code}"), &[("limit", &limit)]),
+            )
         };
         Ok(Self {
             status,
-            summary: body.fields.is_empty().then(|| language.translate(&format!("forms.errors.{}", body.code))),
+            summary: body
+                .fields
+                .is_empty()
+                .then(|| language.translate(&format!("forms.errors.{}", body.code))),
             field_messages: body.fields.into_iter().map(translate_field).collect(),
         })
     }

@@ -21,7 +21,8 @@
   <p class="secondary">{{ page.translate("client_bookings.request.explanation") }}</p>
   {{ fields::error_summary() }}
   {{ fields::input("event.name", "client_bookings.request.event", form.event_name, "dir=\"auto\" list=\"event-names\" required") }}
-  <datalist id="event-names">{% for event_name in page.translate("client_bookings.request.event_names").split(',') %}<option value="{{ event_name }}">{% endfor %}</datalist>
+  {%- let event_names = page.translate("client_bookings.request.event_names") %}
+  <datalist id="event-names">{% for event_name in event_names.split(',') %}<option value="{{ event_name }}">{% endfor %}</datalist>
   {{ fields::input("event.date", "client_bookings.request.date", form.date, "type=\"date\" required") }}
   <div class="columns">
     {{ fields::input("event.startTime", "client_bookings.request.start_time", form.start_time, "type=\"time\"") }}

@@ -17,7 +17,11 @@ use crate::state::AppState;
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(handlers::list_agreements))
-        .routes(routes!(handlers::get_agreement, handlers::save_agreement, handlers::delete_agreement))
+        .routes(routes!(
+            handlers::get_agreement,
+            handlers::save_agreement,
+            handlers::delete_agreement
+        ))
         .routes(routes!(handlers::send_agreement, handlers::revoke_agreement_link))
         .routes(routes!(handlers::sign_agreement_in_person))
         .merge(templates::router())

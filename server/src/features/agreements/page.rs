@@ -69,7 +69,11 @@ struct AgreementPage<'a> {
 
 impl AgreementPage<'_> {
     fn format_recipient(&self) -> String {
-        self.page.translate_with("agreements.page.recipient", "name", isolate_text(&self.agreement.client_name))
+        self.page.translate_with(
+            "agreements.page.recipient",
+            "name",
+            isolate_text(&self.agreement.client_name),
+        )
     }
 
     fn format_event_kind(&self, event: &AgreementEvent) -> String {
@@ -108,7 +112,10 @@ async fn show_agreement(
         service::mark_opened(&state, &linked.agreement).await?;
     }
     let page = page.prefer_language(linked.agreement.language);
-    let form = SignatureForm { name: linked.agreement.client_name.clone(), signature: String::new() };
+    let form = SignatureForm {
+        name: linked.agreement.client_name.clone(),
+        signature: String::new(),
+    };
     render_agreement(&state, page, &token, &linked, form, FormErrors::default())
 }
 
@@ -132,9 +139,14 @@ async fn submit_signature(
     Ok(Redirect::to(&page.localize_path(&rules::build_link_path(&token))).into_response())
 }
 
-async fn get_signature_image(State(state): State<AppState>, Path(token): Path<String>) -> ApiResult<StoredImage> {
+async fn get_signature_image(
+    State(state): State<AppState>,
+    Path(token): Path<String>,
+) -> ApiResult<StoredImage> {
     let linked = load_linked_agreement(&state, &token).await?;
-    let media_id = linked.and_then(|linked| linked.agreement.signature_id).ok_or(ApiError::NotFound)?;
+    let media_id = linked
+        .and_then(|linked| linked.agreement.signature_id)
+        .ok_or(ApiError::NotFound)?;
     media::service::read_image(&state, media_id, ImageSize::Full).await
 }
 
@@ -159,7 +171,10 @@ async fn load_linked_agreement(state: &AppState, token: &str) -> ApiResult<Optio
     // The link can be revoked between the two queries.
     let agreement = agreement.filter(|agreement| agreement.public_token.as_deref() == Some(token));
     Ok(agreement.map(|agreement| LinkedAgreement {
-        issuer: UserSummary { name: agreement.issuer_name.clone().unwrap_or(target.owner.name), ..target.owner },
+        issuer: UserSummary {
+            name: agreement.issuer_name.clone().unwrap_or(target.owner.name),
+            ..target.owner
+        },
         agreement,
     }))
 }

@@ -68,14 +68,21 @@ pub async fn lock_agreement(
     owner_id: Uuid,
     id: Uuid,
 ) -> sqlx::Result<Option<AgreementRow>> {
-    sqlx::query!("SELECT id FROM agreements WHERE owner_id = $1 AND id = $2 FOR UPDATE", owner_id, id)
-        .fetch_optional(&mut *connection)
-        .await?;
+    sqlx::query!(
+        "SELECT id FROM agreements WHERE owner_id = $1 AND id = $2 FOR UPDATE",
+        owner_id,
+        id
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
     find_agreement(connection, owner_id, id).await
 }
 
 /// A suspended owner's links open nothing, and a deleted owner's only what was signed.
-pub async fn find_link_target(executor: impl PgExecutor<'_>, token: &str) -> sqlx::Result<Option<LinkTarget>> {
+pub async fn find_link_target(
+    executor: impl PgExecutor<'_>,
+    token: &str,
+) -> sqlx::Result<Option<LinkTarget>> {
     sqlx::query_as!(
         LinkTarget,
         r#"SELECT agreement.id AS agreement_id, to_user_summary(owner) AS "owner!: UserSummary"
@@ -167,14 +174,24 @@ pub async fn store_signature(
     Ok(())
 }
 
-pub async fn append_history(executor: impl PgExecutor<'_>, id: Uuid, entry: HistoryEntry) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE agreements SET history = history || $2 WHERE id = $1", id, Json([entry]) as _)
-        .execute(executor)
-        .await?;
+pub async fn append_history(
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+    entry: HistoryEntry,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE agreements SET history = history || $2 WHERE id = $1",
+        id,
+        Json([entry]) as _
+    )
+    .execute(executor)
+    .await?;
     Ok(())
 }
 
 pub async fn delete_agreement(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM agreements WHERE id = $1", id).execute(executor).await?;
+    sqlx::query!("DELETE FROM agreements WHERE id = $1", id)
+        .execute(executor)
+        .await?;
     Ok(())
 }

@@ -4,7 +4,9 @@ use chrono_tz::Tz;
 use regex::Regex;
 use sha2::{Digest, Sha256};
 
-use super::types::{AgreementEvent, AgreementEventKind, AgreementRow, AgreementStatus, FieldValues, HistoryEntry};
+use super::types::{
+    AgreementEvent, AgreementEventKind, AgreementRow, AgreementStatus, FieldValues, HistoryEntry,
+};
 use crate::limits::MAX_AGREEMENT_LENGTH;
 
 /// `{{name}}`, where the name is in any script and can have spaces around it.
@@ -21,7 +23,10 @@ pub struct Clause<'a> {
 }
 
 fn find_value<'a>(values: &'a FieldValues, name: &str) -> Option<&'a str> {
-    values.get(name).map(String::as_str).filter(|value| !value.is_empty())
+    values
+        .get(name)
+        .map(String::as_str)
+        .filter(|value| !value.is_empty())
 }
 
 /// Replaces placeholders in one pass, so braces in a value stay text. Returns `None` if the result
@@ -37,7 +42,10 @@ pub fn fill_placeholders(template_body: &str, values: &FieldValues) -> Option<St
     }
     pieces.push(&template_body[offset..]);
     // Counted before joining, because one value repeated many times can be far larger than the request.
-    let first_excess = pieces.iter().flat_map(|piece| piece.chars()).nth(MAX_AGREEMENT_LENGTH);
+    let first_excess = pieces
+        .iter()
+        .flat_map(|piece| piece.chars())
+        .nth(MAX_AGREEMENT_LENGTH);
     first_excess.is_none().then(|| pieces.concat())
 }
 
@@ -55,13 +63,22 @@ pub fn list_unfilled_placeholders(template_body: &str, values: &FieldValues) -> 
 
 /// Splits `body` at blank lines.
 pub fn split_clauses(body: &str) -> Vec<Clause<'_>> {
-    let paragraphs = body.split("\n\n").map(str::trim).filter(|paragraph| !paragraph.is_empty());
+    let paragraphs = body
+        .split("\n\n")
+        .map(str::trim)
+        .filter(|paragraph| !paragraph.is_empty());
     let clauses = paragraphs.map(|paragraph| match NUMBERED_CLAUSE.captures(paragraph) {
         Some(captures) => {
             let (_, [heading, text]) = captures.extract();
-            Clause { heading: Some(heading), text }
+            Clause {
+                heading: Some(heading),
+                text,
+            }
         }
-        None => Clause { heading: None, text: paragraph },
+        None => Clause {
+            heading: None,
+            text: paragraph,
+        },
     });
     clauses.collect()
 }

@@ -32,17 +32,25 @@ use crate::{
 };
 
 pub async fn load_agreement(state: &AppState, owner_id: Uuid, id: Uuid) -> ApiResult<Agreement> {
-    let row = queries::find_agreement(&state.pool, owner_id, id).await?.ok_or(ApiError::NotFound)?;
+    let row = queries::find_agreement(&state.pool, owner_id, id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
     let signature = match row.signature_id {
         Some(media_id) => {
             let image = media::service::read_image(state, media_id, ImageSize::Full).await?;
-            Some(format!("data:{};base64,{}", image.content_type, BASE64_STANDARD.encode(image.bytes)))
+            Some(format!(
+                "data:{};base64,{}",
+                image.content_type,
+                BASE64_STANDARD.encode(image.bytes)
+            ))
         }
         None => None,
     };
     Ok(Agreement {
         unfilled_placeholders: rules::list_unfilled_placeholders(&row.template_body, &row.field_values),
-        link_url: row.public_token.map(|token| state.settings.build_url(&rules::build_link_path(&token))),
+        link_url: row
+            .public_token
+            .map(|token| state.settings.build_url(&rules::build_link_path(&token))),
         history: rules::localize_history(&row.history, parse_time_zone(&row.time_zone)?),
         signature,
         id,
@@ -68,8 +76,12 @@ pub async fn save_draft(
     id: Uuid,
     input: &AgreementInput,
 ) -> ApiResult<()> {
-    let body = rules::fill_placeholders(&input.template_body, &input.field_values).ok_or(AGREEMENT_TOO_LONG)?;
-    let created = HistoryEntry { kind: AgreementEventKind::Created, occurred_at: state.now() };
+    let body =
+        rules::fill_placeholders(&input.template_body, &input.field_values).ok_or(AGREEMENT_TOO_LONG)?;
+    let created = HistoryEntry {
+        kind: AgreementEventKind::Created,
+        occurred_at: state.now(),
+    };
     let is_saved = queries::upsert_draft(&state.pool, user, id, input, &body, created)
         .await
         .on_constraint("agreements_client_fkey", UNKNOWN_PARTY)?;
@@ -150,7 +162,10 @@ pub async fn sign_by_link(
     }
     store_signature(state, &mut transaction, &agreement, signer_name, image).await?;
     record_event(&mut transaction, agreement.id, AgreementEventKind::Signed).await?;
-    transaction.notify(agreement.owner_id, build_notification("agreements.signed", &agreement, signer_name));
+    transaction.notify(
+        agreement.owner_id,
+        build_notification("agreements.signed", &agreement, signer_name),
+    );
     transaction.commit().await
 }
 
@@ -175,7 +190,11 @@ pub async fn sign_in_person(
 }
 
 /// Opens a transaction that holds the agreement's row lock.
-async fn begin_change(state: &AppState, owner_id: Uuid, id: Uuid) -> ApiResult<(WriteTransaction, AgreementRow)> {
+async fn begin_change(
+    state: &AppState,
+    owner_id: Uuid,
+    id: Uuid,
+) -> ApiResult<(WriteTransaction, AgreementRow)> {
     let mut transaction = WriteTransaction::begin(state).await?;
     let agreement = queries::lock_agreement(&mut transaction, owner_id, id).await?;
     Ok((transaction, agreement.ok_or(ApiError::NotFound)?))
@@ -200,7 +219,8 @@ async fn store_signature(
     image: &ProcessedImage,
 ) -> ApiResult<()> {
     let purpose = MediaPurpose::Signature;
-    let media_id = media::service::store_image(state, &mut **transaction, agreement.owner_id, purpose, image).await?;
+    let media_id =
+        media::service::store_image(state, &mut **transaction, agreement.owner_id, purpose, image).await?;
     let signature = StoredSignature {
         signer_name,
         media_id,
@@ -210,8 +230,15 @@ async fn store_signature(
     Ok(queries::store_signature(&mut **transaction, agreement.id, signature).await?)
 }
 
-async fn record_event(transaction: &mut WriteTransaction, id: Uuid, kind: AgreementEventKind) -> ApiResult<()> {
-    let entry = HistoryEntry { kind, occurred_at: transaction.now() };
+async fn record_event(
+    transaction: &mut WriteTransaction,
+    id: Uuid,
+    kind: AgreementEventKind,
+) -> ApiResult<()> {
+    let entry = HistoryEntry {
+        kind,
+        occurred_at: transaction.now(),
+    };
     Ok(queries::append_history(&mut **transaction, id, entry).await?)
 }
 

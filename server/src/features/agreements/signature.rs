@@ -37,7 +37,9 @@ fn crop_to_strokes(png: &[u8]) -> ApiResult<Vec<u8>> {
     limits.max_image_height = Some(MAX_HEIGHT);
     let mut reader = ImageReader::with_format(Cursor::new(png), ImageFormat::Png);
     reader.limits(limits);
-    let image = reader.decode().map_err(|_| ApiError::invalid_field("signature", "invalid"))?;
+    let image = reader
+        .decode()
+        .map_err(|_| ApiError::invalid_field("signature", "invalid"))?;
 
     let bounds = find_stroke_bounds(&image.to_luma_alpha8())
         .filter(|bounds| bounds.width.max(bounds.height) >= MIN_STROKE_PIXELS)
@@ -57,5 +59,10 @@ fn find_stroke_bounds(image: &GrayAlphaImage) -> Option<Rect> {
         .filter(|(_, _, LumaA([luma, alpha]))| *luma < 128 && *alpha >= 128)
         .map(|(x, y, _)| (x, y, x, y))
         .reduce(|a, b| (a.0.min(b.0), a.1.min(b.1), a.2.max(b.2), a.3.max(b.3)))?;
-    Some(Rect { x: min_x, y: min_y, width: max_x - min_x + 1, height: max_y - min_y + 1 })
+    Some(Rect {
+        x: min_x,
+        y: min_y,
+        width: max_x - min_x + 1,
+        height: max_y - min_y + 1,
+    })
 }

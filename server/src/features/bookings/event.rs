@@ -8,7 +8,13 @@ use garde::Validate;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::{domain::{Language, date_format::{format_long_date, format_time}}, limits::MAX_NAME_LENGTH};
+use crate::{
+    domain::{
+        Language,
+        date_format::{format_long_date, format_time},
+    },
+    limits::MAX_NAME_LENGTH,
+};
 
 pub const MAX_VENUE_LENGTH: usize = 200;
 const SUPPORTED_YEARS: std::ops::RangeInclusive<i32> = 2000..=2100;

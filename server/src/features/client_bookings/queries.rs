@@ -2,7 +2,9 @@ use chrono::{DateTime, NaiveDate, Utc};
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::types::{BookingRequest, BookingRequestInput, BookingRequestStatus, ClientAgreement, ClientQuotation};
+use super::types::{
+    BookingRequest, BookingRequestInput, BookingRequestStatus, ClientAgreement, ClientQuotation,
+};
 use crate::features::bookings::Event;
 
 /// Which of an owner's requests to list. A field that is `None` matches all.
@@ -66,7 +68,10 @@ pub async fn find_request(
     owner_id: Uuid,
     id: Uuid,
 ) -> sqlx::Result<Option<BookingRequest>> {
-    let selection = RequestSelection { id: Some(id), ..RequestSelection::default() };
+    let selection = RequestSelection {
+        id: Some(id),
+        ..RequestSelection::default()
+    };
     Ok(list_requests(executor, owner_id, selection, 1).await?.pop())
 }
 
@@ -75,13 +80,21 @@ pub async fn lock_request(
     owner_id: Uuid,
     id: Uuid,
 ) -> sqlx::Result<Option<BookingRequest>> {
-    sqlx::query!("SELECT id FROM booking_requests WHERE owner_id = $1 AND id = $2 FOR UPDATE", owner_id, id)
-        .fetch_optional(&mut *connection)
-        .await?;
+    sqlx::query!(
+        "SELECT id FROM booking_requests WHERE owner_id = $1 AND id = $2 FOR UPDATE",
+        owner_id,
+        id
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
     find_request(connection, owner_id, id).await
 }
 
-pub async fn count_new_requests(executor: impl PgExecutor<'_>, owner_id: Uuid, today: NaiveDate) -> sqlx::Result<i64> {
+pub async fn count_new_requests(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    today: NaiveDate,
+) -> sqlx::Result<i64> {
     sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!"
            FROM booking_requests JOIN users sender ON sender.id = client_user_id
@@ -150,9 +163,15 @@ pub async fn store_answer(
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
     let (status, booking_id, client_id, reply) = match answer {
-        Answer::Accepted { booking_id, client_id } => {
-            (BookingRequestStatus::Accepted, Some(booking_id), Some(client_id), "")
-        }
+        Answer::Accepted {
+            booking_id,
+            client_id,
+        } => (
+            BookingRequestStatus::Accepted,
+            Some(booking_id),
+            Some(client_id),
+            "",
+        ),
         Answer::Declined { reply } => (BookingRequestStatus::Declined, None, None, reply),
     };
     sqlx::query!(
@@ -171,7 +190,11 @@ pub async fn store_answer(
 }
 
 /// Returns the owner's Khata records that stand for the user: linked ones, and unlinked ones with their phone.
-pub async fn list_client_ids(executor: impl PgExecutor<'_>, owner_id: Uuid, user_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
+pub async fn list_client_ids(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+    user_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
     sqlx::query_scalar!(
         "SELECT id FROM clients
          WHERE owner_id = $1

@@ -40,7 +40,9 @@ pub async fn send_request(
     if owner_id == client_user_id {
         return Err(OWN_PROFILE.into());
     }
-    find_visible_user(&state.pool, client_user_id, owner_id).await?.ok_or(ApiError::NotFound)?;
+    find_visible_user(&state.pool, client_user_id, owner_id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
     REQUESTS_PER_CLIENT.check(state, client_user_id).await?;
 
     let mut transaction = WriteTransaction::begin(state).await?;
@@ -49,25 +51,40 @@ pub async fn send_request(
     }
     queries::update_client_account(&mut *transaction, client_user_id, input).await?;
     let target = NotificationTarget::BookingRequest { id: input.id };
-    let notification = NewNotification::new(NotificationCategory::Bookings, "client_bookings.requested", target)
-        .with_text("name", &input.name)
-        .with_text("event", &input.event.name)
-        .with_date("date", input.event.date)
-        .with_actor(client_user_id);
+    let notification = NewNotification::new(
+        NotificationCategory::Bookings,
+        "client_bookings.requested",
+        target,
+    )
+    .with_text("name", &input.name)
+    .with_text("event", &input.event.name)
+    .with_date("date", input.event.date)
+    .with_actor(client_user_id);
     transaction.notify(owner_id, notification);
     transaction.commit().await
 }
 
 /// Creates the Khata client and the booking. A repeat changes nothing.
-pub async fn accept_request(state: &AppState, owner: &AuthenticatedUser, id: Uuid, save_anyway: bool) -> ApiResult<()> {
+pub async fn accept_request(
+    state: &AppState,
+    owner: &AuthenticatedUser,
+    id: Uuid,
+    save_anyway: bool,
+) -> ApiResult<()> {
     let mut transaction = WriteTransaction::begin(state).await?;
-    let Some(request) = lock_unanswered(&mut transaction, owner.id, id, BookingRequestStatus::Accepted).await? else {
+    let Some(request) =
+        lock_unanswered(&mut transaction, owner.id, id, BookingRequestStatus::Accepted).await?
+    else {
         return Ok(());
     };
     if request.event.date < owner.get_today(state.now()) {
         return Err(BOOKING_REQUEST_PAST.into());
     }
-    let event = CalendarEvent { id: Uuid::now_v7(), event: &request.event, time_zone: owner.time_zone };
+    let event = CalendarEvent {
+        id: Uuid::now_v7(),
+        event: &request.event,
+        time_zone: owner.time_zone,
+    };
     bookings::service::check_clashes(&mut transaction, owner.id, None, &[event], save_anyway).await?;
 
     let identity = ClientIdentity {
@@ -85,8 +102,19 @@ pub async fn accept_request(state: &AppState, owner: &AuthenticatedUser, id: Uui
         contact_phone: request.phone.as_deref(),
         ..NewBooking::new(owner.id, &request.client_name, event, owner.currency)
     };
-    let booking_id = bookings::service::create_booking(&mut transaction, new_booking).await?.id;
-    queries::store_answer(&mut *transaction, id, Answer::Accepted { booking_id, client_id }, state.now()).await?;
+    let booking_id = bookings::service::create_booking(&mut transaction, new_booking)
+        .await?
+        .id;
+    queries::store_answer(
+        &mut *transaction,
+        id,
+        Answer::Accepted {
+            booking_id,
+            client_id,
+        },
+        state.now(),
+    )
+    .await?;
     transaction.commit().await?;
     announce_answer(state, owner.id, request, "client_bookings.accepted_text").await
 }
@@ -94,7 +122,9 @@ pub async fn accept_request(state: &AppState, owner: &AuthenticatedUser, id: Uui
 /// A repeat changes nothing.
 pub async fn decline_request(state: &AppState, owner_id: Uuid, id: Uuid, reply: &str) -> ApiResult<()> {
     let mut transaction = WriteTransaction::begin(state).await?;
-    let Some(request) = lock_unanswered(&mut transaction, owner_id, id, BookingRequestStatus::Declined).await? else {
+    let Some(request) =
+        lock_unanswered(&mut transaction, owner_id, id, BookingRequestStatus::Declined).await?
+    else {
         return Ok(());
     };
     queries::store_answer(&mut *transaction, id, Answer::Declined { reply }, state.now()).await?;
@@ -109,7 +139,9 @@ async fn lock_unanswered(
     id: Uuid,
     new_status: BookingRequestStatus,
 ) -> ApiResult<Option<BookingRequest>> {
-    let request = queries::lock_request(transaction, owner_id, id).await?.ok_or(ApiError::NotFound)?;
+    let request = queries::lock_request(transaction, owner_id, id)
+        .await?
+        .ok_or(ApiError::NotFound)?;
     match request.status {
         BookingRequestStatus::New => Ok(Some(request)),
         status if status == new_status => Ok(None),
@@ -118,11 +150,18 @@ async fn lock_unanswered(
 }
 
 /// A client has no app, so the answer goes by SMS or e-mail, in the background. A failure is only logged.
-async fn announce_answer(state: &AppState, owner_id: Uuid, request: BookingRequest, text_key: &str) -> ApiResult<()> {
+async fn announce_answer(
+    state: &AppState,
+    owner_id: Uuid,
+    request: BookingRequest,
+    text_key: &str,
+) -> ApiResult<()> {
     let language = request.language;
     let owner_name = get_account(&state.pool, owner_id).await?.name;
     let date = format_long_date(request.event.date, language);
-    let url = state.settings.build_url(&format!("/p/{owner_id}/me?lang={}", language.as_str()));
+    let url = state
+        .settings
+        .build_url(&format!("/p/{owner_id}/me?lang={}", language.as_str()));
     let text = language.translate_with(text_key, &[("name", &owner_name), ("date", &date), ("url", &url)]);
     let state = state.clone();
     tokio::spawn(async move {

@@ -11,5 +11,8 @@ use crate::state::AppState;
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .routes(routes!(handlers::list_agreement_templates))
-        .routes(routes!(handlers::save_agreement_template, handlers::delete_agreement_template))
+        .routes(routes!(
+            handlers::save_agreement_template,
+            handlers::delete_agreement_template
+        ))
 }

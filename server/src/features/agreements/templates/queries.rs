@@ -4,7 +4,10 @@ use uuid::Uuid;
 
 use super::types::{AgreementTemplate, AgreementTemplateInput};
 
-pub async fn list_templates(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<Vec<AgreementTemplate>> {
+pub async fn list_templates(
+    executor: impl PgExecutor<'_>,
+    owner_id: Uuid,
+) -> sqlx::Result<Vec<AgreementTemplate>> {
     sqlx::query_as!(
         AgreementTemplate,
         r#"SELECT id, language AS "language: _", title, body
@@ -16,9 +19,12 @@ pub async fn list_templates(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sq
 }
 
 pub async fn count_templates(executor: impl PgExecutor<'_>, owner_id: Uuid) -> sqlx::Result<i64> {
-    sqlx::query_scalar!(r#"SELECT count(*) AS "count!" FROM agreement_templates WHERE owner_id = $1"#, owner_id)
-        .fetch_one(executor)
-        .await
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM agreement_templates WHERE owner_id = $1"#,
+        owner_id
+    )
+    .fetch_one(executor)
+    .await
 }
 
 /// Returns `None` if `id` belongs to another user.
@@ -48,8 +54,12 @@ pub async fn upsert_template(
 }
 
 pub async fn delete_template(executor: impl PgExecutor<'_>, owner_id: Uuid, id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM agreement_templates WHERE owner_id = $1 AND id = $2", owner_id, id)
-        .execute(executor)
-        .await?;
+    sqlx::query!(
+        "DELETE FROM agreement_templates WHERE owner_id = $1 AND id = $2",
+        owner_id,
+        id
+    )
+    .execute(executor)
+    .await?;
     Ok(())
 }

@@ -54,7 +54,9 @@ struct AccountPage<'a> {
 impl AccountPage<'_> {
     fn get_request_badge(&self, request: &BookingRequest) -> Badge {
         let (key, tone) = match (request.status, request.booking_status) {
-            (BookingRequestStatus::New, _) if request.event.date < self.site.get_today() => ("unanswered", ""),
+            (BookingRequestStatus::New, _) if request.event.date < self.site.get_today() => {
+                ("unanswered", "")
+            }
             (BookingRequestStatus::New, _) => ("waiting", "warning"),
             (BookingRequestStatus::Declined, _) => ("declined", "error"),
             (_, Some(BookingStatus::Confirmed)) => ("confirmed", "success"),
@@ -65,7 +67,8 @@ impl AccountPage<'_> {
     }
 
     fn format_badge(&self, badge: &Badge) -> String {
-        self.page.translate(&format!("client_bookings.status.{}", badge.key))
+        self.page
+            .translate(&format!("client_bookings.status.{}", badge.key))
     }
 
     fn build_booking_path(&self, request: &BookingRequest) -> String {
@@ -78,14 +81,21 @@ pub async fn show_account(site: ProfileSite) -> ApiResult<Response> {
         return Ok(site.redirect_to("/sign-in"));
     };
     let mut connection = site.state.pool.acquire().await?;
-    let selection = RequestSelection { client_user_id: Some(user_id), ..RequestSelection::default() };
+    let selection = RequestSelection {
+        client_user_id: Some(user_id),
+        ..RequestSelection::default()
+    };
     let requests = queries::list_requests(&mut *connection, site.owner_id, selection, MAX_PAGE_SIZE).await?;
     let client_ids = queries::list_client_ids(&mut *connection, site.owner_id, user_id).await?;
     let quotations = queries::list_client_quotations(&mut *connection, &client_ids).await?;
     let agreements = queries::list_client_agreements(&mut *connection, &client_ids).await?;
 
-    let quotation_links = quotations.into_iter().map(|quotation| build_quotation_link(&site, quotation));
-    let agreement_links = agreements.into_iter().map(|agreement| build_agreement_link(&site, agreement));
+    let quotation_links = quotations
+        .into_iter()
+        .map(|quotation| build_quotation_link(&site, quotation));
+    let agreement_links = agreements
+        .into_iter()
+        .map(|agreement| build_agreement_link(&site, agreement));
     let template = AccountPage {
         page: &site.page,
         site: &site,
@@ -111,14 +121,22 @@ fn build_quotation_link(site: &ProfileSite, quotation: ClientQuotation) -> Docum
     DocumentLink {
         path: site.page.localize_path(&format!("/q/{}", quotation.token)),
         title: quotation.title,
-        caption: site.page.translate_with("client_bookings.account.quotation", "number", format_number(quotation.number)),
+        caption: site.page.translate_with(
+            "client_bookings.account.quotation",
+            "number",
+            format_number(quotation.number),
+        ),
         amount: Some(Money::new(quotation.total, quotation.currency)),
         badge: Badge { key, tone },
     }
 }
 
 fn build_agreement_link(site: &ProfileSite, agreement: ClientAgreement) -> DocumentLink {
-    let (key, tone) = if agreement.is_signed { ("signed", "success") } else { ("to_sign", "warning") };
+    let (key, tone) = if agreement.is_signed {
+        ("signed", "success")
+    } else {
+        ("to_sign", "warning")
+    };
     DocumentLink {
         path: site.page.localize_path(&build_link_path(&agreement.token)),
         title: agreement.title,

@@ -57,14 +57,25 @@ struct BookingPage<'a> {
     errors: FormErrors,
 }
 
-pub async fn show_booking_form(site: ProfileSite, Path((_, request_id)): Path<(Uuid, Uuid)>) -> ApiResult<Response> {
+pub async fn show_booking_form(
+    site: ProfileSite,
+    Path((_, request_id)): Path<(Uuid, Uuid)>,
+) -> ApiResult<Response> {
     let request = load_own_request(&site, request_id).await?;
     let action = match request.booking_status {
         Some(BookingStatus::Confirmed) => BookingAction::Cancel,
         Some(BookingStatus::Completed) if !request.is_reviewed => BookingAction::Review,
         _ => return Ok(site.redirect_to("/me")),
     };
-    render_booking_form(&site, &request, &BookingForm { action, ..BookingForm::default() }, Ok(()))
+    render_booking_form(
+        &site,
+        &request,
+        &BookingForm {
+            action,
+            ..BookingForm::default()
+        },
+        Ok(()),
+    )
 }
 
 pub async fn submit_booking_form(
@@ -93,12 +104,22 @@ async fn apply_action(site: &ProfileSite, request: &BookingRequest, form: &Booki
     let mut transaction = WriteTransaction::begin(&site.state).await?;
     match form.action {
         BookingAction::Cancel => {
-            bookings::service::cancel_booking(&mut transaction, request.client_user_id, booking_id, &form.reason).await?;
+            bookings::service::cancel_booking(
+                &mut transaction,
+                request.client_user_id,
+                booking_id,
+                &form.reason,
+            )
+            .await?;
         }
         BookingAction::Review => {
             let stars = form.stars.parse::<i32>().ok();
             let input = parse_json(json!({ "id": Uuid::new_v4(), "stars": stars, "text": form.text }))?;
-            let parties = ReviewParties { booking_id, author_id: request.client_user_id, subject_id: site.owner_id };
+            let parties = ReviewParties {
+                booking_id,
+                author_id: request.client_user_id,
+                subject_id: site.owner_id,
+            };
             reviews::service::create_review(&mut transaction, parties, &input).await?;
         }
     }

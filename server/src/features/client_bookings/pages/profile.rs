@@ -28,7 +28,10 @@ struct ProfilePage<'a> {
 impl ProfilePage<'_> {
     fn format_roles(&self) -> String {
         let roles = self.details.roles.iter();
-        let names = roles.map(|role| self.page.translate(&format!("client_bookings.roles.{}", role.as_str())));
+        let names = roles.map(|role| {
+            self.page
+                .translate(&format!("client_bookings.roles.{}", role.as_str()))
+        });
         names.collect::<Vec<_>>().join(" · ")
     }
 
@@ -42,7 +45,9 @@ impl ProfilePage<'_> {
     }
 
     fn format_stars(&self, review: &Review) -> String {
-        (1..=5).map(|star| if star <= review.stars { '★' } else { '☆' }).collect()
+        (1..=5)
+            .map(|star| if star <= review.stars { '★' } else { '☆' })
+            .collect()
     }
 
     fn format_review_date(&self, review: &Review) -> String {

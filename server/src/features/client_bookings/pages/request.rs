@@ -70,7 +70,11 @@ pub async fn show_request_form(site: ProfileSite, Query(query): Query<PackageQue
         Some(user_id) => get_account(&site.state.pool, user_id).await?.name,
         None => String::new(),
     };
-    let package = site.profile.packages.iter().find(|package| Some(package.id) == query.package);
+    let package = site
+        .profile
+        .packages
+        .iter()
+        .find(|package| Some(package.id) == query.package);
     let form = RequestForm {
         id: Uuid::new_v4(),
         name,

@@ -42,7 +42,11 @@ impl ClientSession {
             },
             None => None,
         };
-        let mut session = Self { user, cookies, state: state.clone() };
+        let mut session = Self {
+            user,
+            cookies,
+            state: state.clone(),
+        };
         if session.cookies.get(NONCE_COOKIE).is_none() {
             session.set_cookie(NONCE_COOKIE, generate_token());
         }
@@ -59,7 +63,9 @@ impl ClientSession {
 
     pub fn check_csrf_token(&self, token: &str) -> ApiResult<()> {
         let signature = hex::decode(token).map_err(|_| ApiError::Forbidden)?;
-        self.build_mac()?.verify_slice(&signature).map_err(|_| ApiError::Forbidden)
+        self.build_mac()?
+            .verify_slice(&signature)
+            .map_err(|_| ApiError::Forbidden)
     }
 
     pub async fn sign_in(&mut self, user_id: Uuid) -> ApiResult<()> {
@@ -73,7 +79,10 @@ impl ClientSession {
         if let Some(user) = self.user.take() {
             sessions::revoke_sessions(&self.state, user.id, SessionScope::Only(user.session_id)).await?;
         }
-        self.cookies = self.cookies.clone().remove(Cookie::build(SESSION_COOKIE).path(COOKIE_PATH));
+        self.cookies = self
+            .cookies
+            .clone()
+            .remove(Cookie::build(SESSION_COOKIE).path(COOKIE_PATH));
         Ok(())
     }
 

@@ -62,7 +62,11 @@ struct SignInPage<'a> {
 }
 
 /// Sends a code, or checks one and signs the client in, as `form.action` says.
-pub async fn advance_sign_in(site: &mut ProfileSite, form: &CodeForm, address: ClientAddress) -> ApiResult<()> {
+pub async fn advance_sign_in(
+    site: &mut ProfileSite,
+    form: &CodeForm,
+    address: ClientAddress,
+) -> ApiResult<()> {
     if form.action == CodeAction::Edit {
         return Ok(());
     }
@@ -72,7 +76,14 @@ pub async fn advance_sign_in(site: &mut ProfileSite, form: &CodeForm, address: C
         let user_id = find_or_create_user(&site.state, &identifier, None).await?;
         return site.session.sign_in(user_id).await;
     }
-    codes::issue_code(&site.state, CodePurpose::ClientSignIn, &identifier, site.page.language, address).await?;
+    codes::issue_code(
+        &site.state,
+        CodePurpose::ClientSignIn,
+        &identifier,
+        site.page.language,
+        address,
+    )
+    .await?;
     Ok(())
 }
 

@@ -43,8 +43,21 @@ impl FromRequestParts<AppState> for ProfileSite {
         let Ok(page) = PageContext::from_request_parts(parts, state).await;
         let session = ClientSession::load(state, &parts.headers).await?;
         let profile = load_public_profile(state, session.get_user_id(), user_id).await?;
-        let city = profile.details.user.city_id.as_deref().and_then(find_city).ok_or(ApiError::NotFound)?;
-        Ok(Self { state: state.clone(), page, session, owner_id: user_id, profile, city })
+        let city = profile
+            .details
+            .user
+            .city_id
+            .as_deref()
+            .and_then(find_city)
+            .ok_or(ApiError::NotFound)?;
+        Ok(Self {
+            state: state.clone(),
+            page,
+            session,
+            owner_id: user_id,
+            profile,
+            city,
+        })
     }
 }
 
@@ -55,7 +68,11 @@ impl ProfileSite {
     }
 
     pub fn build_issuer(&self) -> Issuer {
-        Issuer::new(&self.state.settings, &self.profile.details.user, self.page.language)
+        Issuer::new(
+            &self.state.settings,
+            &self.profile.details.user,
+            self.page.language,
+        )
     }
 
     /// Returns the date in the owner's city.

@@ -7,10 +7,7 @@ use super::{
     payment::{Payment, build_payment},
 };
 use crate::{
-    domain::{
-        Money,
-        date_format::format_long_date,
-    },
+    domain::{Money, date_format::format_long_date},
     error::ApiResult,
     features::{
         bookings::Event,
