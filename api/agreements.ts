@@ -67,6 +67,13 @@ export function useAgreementTemplates(): UseQueryResult<AgreementTemplate[], unk
   return api.useQuery("get", "/agreement-templates");
 }
 
+/** The data is null for a template that no longer exists. */
+export function useAgreementTemplate(id: string): UseQueryResult<AgreementTemplate | null, unknown> {
+  const select = (templates: AgreementTemplate[]): AgreementTemplate | null =>
+    templates.find((template) => template.id === id) ?? null;
+  return api.useQuery("get", "/agreement-templates", undefined, { select });
+}
+
 export function useSaveAgreementTemplate(): UseMutationResult<unknown, Error, AgreementTemplate> {
   return useMutation({
     mutationFn: ({ id, ...body }: AgreementTemplate) =>

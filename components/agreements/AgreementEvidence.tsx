@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import type { Agreement } from "@/api/agreements";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import type { IconName } from "@/components/Icon";
+import type { IconName } from "@/constants/icons";
 import { Row } from "@/components/Row";
 import { RowGroup } from "@/components/RowGroup";
 import { Section } from "@/components/Section";

@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import {
   type AgreementTemplate,
-  useAgreementTemplates,
+  useAgreementTemplate,
   useDeleteAgreementTemplate,
   useSaveAgreementTemplate,
 } from "@/api/agreements";
@@ -75,7 +75,7 @@ function TemplateForm({ title, template, copiedKind, children }: TemplateFormPro
 function SavedTemplateForm({ templateId }: { templateId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: templates, error, refetch } = useAgreementTemplates();
+  const query = useAgreementTemplate(templateId);
   const deleteTemplate = useDeleteAgreementTemplate();
   const title = t("agreements.templates.edit");
   const remove = useAction(async () => {
@@ -89,9 +89,8 @@ function SavedTemplateForm({ templateId }: { templateId: string }): ReactElement
     await deleteTemplate.mutateAsync(templateId);
     navigation.goBack();
   });
-  const data = templates && (templates.find(({ id }) => id === templateId) ?? null);
   return (
-    <FormLoader title={title} query={{ data, error, refetch }}>
+    <FormLoader title={title} query={query}>
       {(template) => (
         <TemplateForm title={title} template={template}>
           <Button

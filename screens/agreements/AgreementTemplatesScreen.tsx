@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAgreementTemplates } from "@/api/agreements";
-import type { IconName } from "@/components/Icon";
+import type { IconName } from "@/constants/icons";
 import { Body } from "@/components/layout/Body";
 import { Screen } from "@/components/layout/Screen";
 import { Row } from "@/components/Row";
