@@ -87,7 +87,12 @@ function WeekdayHeader(): ReactElement {
     <View aria-hidden style={styles.weekdays}>
       {WEEKDAY_INDEXES.map((index) => (
         <View key={index} style={styles.weekday}>
-          <AppText variant="secondary" color="secondary" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+          <AppText
+            variant="secondary"
+            color="secondary"
+            maxFontSizeMultiplier={1.2}
+            style={styles.weekdayName}
+          >
             {getShortWeekdayName(index)}
           </AppText>
         </View>
@@ -152,6 +157,8 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   weekdays: { flexDirection: "row", paddingBottom: spacing.sm },
   weekday: { flex: 1, alignItems: "center" },
+  // Urdu has no short weekday names, and its longest is wider than a day on a narrow phone.
+  weekdayName: { marginHorizontal: -spacing.sm },
   day: {
     width: "94%",
     height: sizes.touchTarget,

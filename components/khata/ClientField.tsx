@@ -31,10 +31,22 @@ interface ClientPickerProps {
   onChange: (clientId: string) => void;
 }
 
-type ClientFieldProps = FieldFrameProps & Omit<ClientPickerProps, "kind"> & { kind?: ClientKind };
+type ClientFieldProps = FieldFrameProps &
+  Omit<ClientPickerProps, "kind"> & {
+    kind?: ClientKind;
+    /** Adds a header button that removes the choice. */
+    onClear?: () => void;
+  };
 
 /** Picks a Khata client, or creates one from the typed name. Works offline. */
-export function ClientField({ kind = "client", value, onChange, ...frame }: ClientFieldProps): ReactElement {
+export function ClientField({
+  kind = "client",
+  value,
+  onChange,
+  onClear,
+  ...frame
+}: ClientFieldProps): ReactElement {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { data: client } = useRecord("client", value);
 
@@ -43,10 +55,24 @@ export function ClientField({ kind = "client", value, onChange, ...frame }: Clie
     onChange(clientId);
   }
 
+  function clearClient(): void {
+    setIsOpen(false);
+    onClear?.();
+  }
+
   return (
     <>
       <PickerField {...frame} text={client?.name ?? null} onPress={() => setIsOpen(true)} />
-      <PageSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={frame.label}>
+      <PageSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={frame.label}
+        action={
+          onClear && value
+            ? { icon: "person-remove-outline", label: t("common.clear"), onPress: clearClient }
+            : undefined
+        }
+      >
         <ClientPicker kind={kind} value={value} onChange={selectClient} />
       </PageSheet>
     </>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Modal, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import type { IconButtonProps } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { OverlayHost } from "@/components/overlays/OverlayHost";
 import { SheetSurface, type SheetSurfaceProps } from "@/components/overlays/SheetSurface";
@@ -42,10 +43,15 @@ export function Sheet({ isOpen, ...surface }: SheetSurfaceProps & { isOpen: bool
 }
 
 /** A full-page sheet, for a picker with a search field and a long list. */
-export function PageSheet({ title, children, ...layer }: ModalLayerProps & { title: string }): ReactElement {
+export function PageSheet({
+  title,
+  action,
+  children,
+  ...layer
+}: ModalLayerProps & { title: string; action?: IconButtonProps }): ReactElement {
   return (
     <ModalLayer {...layer} label={title}>
-      <Screen title={title} isModal onBack={layer.onClose}>
+      <Screen title={title} action={action} isModal onBack={layer.onClose}>
         {children}
       </Screen>
     </ModalLayer>

@@ -33,7 +33,12 @@ export function EditProjectForm({ project }: { project: Project }): ReactElement
   return (
     <FormScreen form={form} title={t("projects.edit")}>
       <TextField label={t("projects.form.title")} autoCapitalize="words" {...form.bindField("title")} />
-      <ClientField label={t("projects.form.client")} isOptional {...form.bindField("clientId")} />
+      <ClientField
+        label={t("projects.form.client")}
+        isOptional
+        {...form.bindField("clientId")}
+        onClear={() => form.setValue("clientId", null)}
+      />
       <ChoiceField
         label={t("projects.form.status")}
         options={projectStatuses.map((value) => ({ value, label: t(`projects.statuses.${value}`) }))}

@@ -100,7 +100,12 @@ export function NewProjectForm({ templates, onSaved }: NewProjectFormProps): Rea
         autoCapitalize="words"
         {...form.bindField("title")}
       />
-      <ClientField label={t("projects.form.client")} isOptional {...form.bindField("clientId")} />
+      <ClientField
+        label={t("projects.form.client")}
+        isOptional
+        {...form.bindField("clientId")}
+        onClear={() => form.setValue("clientId", null)}
+      />
       <ChoiceField
         label={t("projects.form.template")}
         options={[
