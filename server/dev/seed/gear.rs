@@ -5,7 +5,16 @@ use uuid::Uuid;
 use super::{Demo, users};
 
 /// The category, name, serial, age in days, value in Pakistani rupees, and picture.
-const ITEMS: [(&str, &str, Option<&str>, i64, i64, &str); 6] = [
+type DemoItem = (
+    &'static str,
+    &'static str,
+    Option<&'static str>,
+    i64,
+    i64,
+    &'static str,
+);
+
+const ITEMS: [DemoItem; 6] = [
     (
         "camera",
         "Full-frame body",

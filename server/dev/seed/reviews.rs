@@ -5,8 +5,10 @@ use super::{Demo, hire_requests::send_request, users::*};
 
 /// Studio, crew member, event, days ago, and the stars and text that the crew member received. Without
 /// stars, neither side has reviewed yet. The studios with demo logins hire little, to keep their Khata short.
+type PastWork = (DemoUser, DemoUser, &'static str, i64, Option<i32>, &'static str);
+
 #[rustfmt::skip]
-const PAST_WORK: [(DemoUser, DemoUser, &str, i64, Option<i32>, &str); 21] = [
+const PAST_WORK: [PastWork; 21] = [
     (LAHORE_SECOND_STUDIO, LAHORE_FREELANCER, "Baraat", 48, Some(5), "Arrived before we did, and the rukhsati frames made the whole family cry."),
     (LAHORE_THIRD_STUDIO, LAHORE_FREELANCER, "Walima", 33, Some(4), "وقت پر آئے اور کام بہت صاف تھا۔ کارڈ اگلے دن ملے۔"),
     (LAHORE_STUDIO, LAHORE_FREELANCER, "Nikah", 21, Some(5), "Calm with the elders and quick with the groups. We will book him again."),
