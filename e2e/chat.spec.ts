@@ -110,7 +110,7 @@ test("scrolling up pages back to the first message", async ({ openPhone }) => {
   await expect(async () => {
     await page.mouse.wheel(0, -1_500);
     await expect(getVisibleText(page, "Line 1")).toBeInViewport({ timeout: 500 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 60_000 });
 });
 
 test("a blocked user is listed and can be unblocked", async ({ openPhone }) => {

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 
 import type { Thread } from "@/api/chat";
 import { Button } from "@/components/Button";
@@ -15,9 +14,11 @@ import { ErrorState } from "@/components/states/ErrorState";
 import { radii, shadows, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { type Timeline, useTimeline } from "@/hooks/useTimeline";
+import type { TimelineEntry } from "@/utils/messages";
 
 /** Within this distance of the newest message, the list follows new ones. */
 const FOLLOW_DISTANCE = sizes.row;
+const INITIAL_ROW_COUNT = 20;
 
 function Placeholder({ timeline }: { timeline: Timeline }): ReactElement {
   const { t } = useTranslation();
@@ -38,12 +39,15 @@ function HistoryStatus({ timeline }: { timeline: Timeline }): ReactElement | nul
   );
 }
 
-/** Inverted, so that the keyboard and older pages do not move the messages in view. */
+/**
+ * Inverted, so that the keyboard and older pages do not move the messages in view. It is a FlatList
+ * because an inverted FlashList 2.3 rendered no rows after scrolling in the end-to-end tests.
+ */
 export function MessageList({ thread }: { thread: Thread }): ReactElement {
   const { t } = useTranslation();
   const timeline = useTimeline(thread);
   const { entries } = timeline;
-  const listRef = useRef<FlashListRef<Timeline["entries"][number]>>(null);
+  const listRef = useRef<FlatList<TimelineEntry>>(null);
   const [isFollowing, setIsFollowing] = useState(true);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
 
@@ -67,18 +71,18 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
     .reverse();
   return (
     <View style={styles.frame}>
-      <FlashList
+      <FlatList
         ref={listRef}
         inverted
         data={entries}
         keyExtractor={({ id }) => id}
-        getItemType={({ text }) => (text ? "text" : "photo")}
+        initialNumToRender={INITIAL_ROW_COUNT}
         renderItem={({ item }) => <MessageRow entry={item} onOpenPhoto={setOpenPhotoId} />}
         ListFooterComponent={<HistoryStatus timeline={timeline} />}
         onEndReached={timeline.error ? undefined : timeline.loadMore}
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsFollowing(nativeEvent.contentOffset.y < FOLLOW_DISTANCE)}
-        maintainVisibleContentPosition={{ disabled: isFollowing }}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 
 import { App } from "@/App";
 import { languageDirections } from "@/constants/languages";
-import { enableInvertedListWheel } from "@/dev/browser/invertedListWheel";
 import { browserServices } from "@/dev/browser/services";
 import { sharedItems } from "@/dev/browser/share";
 import { DemoLogins } from "@/dev/DemoLogins";
@@ -15,7 +14,8 @@ const apiUrl = localStorage.getItem("lamha.apiUrl") ?? getDevApiUrl(location.hos
 
 Object.assign(window, { lamha: { navigationRef, sharedItems } });
 
-enableInvertedListWheel();
+// A multiline input grows with its text, as on a phone.
+document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content; }</style>");
 
 export function BrowserApp(): ReactElement {
   const language = usePreferences((state) => state.language);

@@ -3,7 +3,10 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{Chat, list_item_fields, send_message};
-use crate::harness::{ApiClient, ResponseExt, get_id};
+use crate::{
+    harness::{ApiClient, ResponseExt, get_id},
+    jobs::PostedJob,
+};
 
 async fn insert_listing(chat: &Chat, seller: &ApiClient) -> Uuid {
     let statement =
@@ -83,4 +86,15 @@ async fn keeps_the_thread_when_its_subject_is_deleted(pool: PgPool) {
         .unwrap();
 
     assert!(chat.studio.get_json(&format!("/threads/{thread_id}")).await["subject"].is_null());
+}
+
+#[sqlx::test(migrations = false)]
+async fn shows_the_jobs_card(pool: PgPool) {
+    let chat = Chat::new(pool).await;
+    let job = PostedJob::create(&chat.app).await;
+    let body = json!({ "userId": job.studio.id, "jobId": job.path.strip_prefix("/jobs/") });
+
+    let thread = chat.freelancer.post_json("/threads", body).await;
+
+    assert_eq!(thread["subject"]["title"], "Wedding in DHA");
 }

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use crate::{
     chat::{Chat, send_message},
     harness::ResponseExt,
+    jobs::PostedJob,
 };
 
 fn build_report(target_type: &str, target_id: Uuid) -> Value {
@@ -160,4 +161,17 @@ async fn deletes_the_report_90_days_after_the_authors_deletion(pool: PgPool) {
     chat.app.run_scheduled_tasks().await;
 
     assert!(list_copied_texts(&chat).await.is_empty());
+}
+
+#[sqlx::test(migrations = false)]
+async fn copies_a_jobs_title_and_pay(pool: PgPool) {
+    let chat = Chat::new(pool).await;
+    let job_path = PostedJob::create(&chat.app).await.path;
+    let job_id = job_path.trim_start_matches("/jobs/").parse().unwrap();
+
+    chat.freelancer
+        .post_json("/reports", build_report("job", job_id))
+        .await;
+
+    assert_eq!(list_copied_texts(&chat).await, ["Wedding in DHA\n18000 PKR"]);
 }
