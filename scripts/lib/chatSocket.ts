@@ -22,6 +22,8 @@ export class ChatSocket {
 
   /** Resolves on the acknowledgement. Await it before sending again. */
   sendText(threadId: string, text: string): Promise<void> {
+    if (this.socket.readyState !== WebSocket.OPEN)
+      return Promise.reject(new Error("The socket is not open."));
     this.answer = Promise.withResolvers();
     this.socket.send(JSON.stringify({ type: "message:send", id: crypto.randomUUID(), threadId, text }));
     return this.answer.promise;
