@@ -8,6 +8,8 @@ import { DateField } from "@/components/form/DateField";
 import { FormScreen } from "@/components/form/FormScreen";
 import { TextField } from "@/components/form/TextField";
 import { ClientField } from "@/components/khata/ClientField";
+import { EventDateRow } from "@/components/projects/EventDateRow";
+import { RowGroup } from "@/components/RowGroup";
 import { saveWithClashWarning } from "@/hooks/clashWarning";
 import { useAccount } from "@/hooks/useAccount";
 import { useAppForm } from "@/hooks/useAppForm";
@@ -56,7 +58,7 @@ export function NewProjectForm({ templates, onSaved }: NewProjectFormProps): Rea
       weddingDate: null as IsoDate | null,
       eventKeys: listUsualEventKeys(findTemplate(defaultTemplateKey)),
       /** The dates that the user has changed, by event key. */
-      eventDates: {} as Record<string, IsoDate | null>,
+      eventDates: {} as Record<string, IsoDate>,
       deliverables: [...DELIVERABLE_PRESETS],
     },
     schema,
@@ -130,14 +132,17 @@ export function NewProjectForm({ templates, onSaved }: NewProjectFormProps): Rea
           />
         </>
       )}
-      {datedEvents.map(({ key, name, date }) => (
-        <DateField
-          key={key}
-          label={name}
-          value={date}
-          onChange={(newDate) => form.setValue("eventDates", { ...eventDates, [key]: newDate })}
-        />
-      ))}
+      {datedEvents.length > 0 && (
+        <RowGroup>
+          {datedEvents.map((event) => (
+            <EventDateRow
+              key={event.key}
+              event={{ ...event, venue: "" }}
+              onChange={(date) => form.setValue("eventDates", { ...eventDates, [event.key]: date })}
+            />
+          ))}
+        </RowGroup>
+      )}
       <MultiChoiceField
         label={t("projects.tabs.deliverables")}
         hint={t("projects.form.deliverablesHint")}

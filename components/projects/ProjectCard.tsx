@@ -42,15 +42,17 @@ export function ProjectCard({ project, now }: { project: ProjectSummary; now: nu
       <Stack>
         <Inline gap="md">
           {date && <DateTile date={date} />}
-          <Stack gap="none" isFlexible>
-            <AppText variant="heading" numberOfLines={2}>
-              {project.title}
-            </AppText>
+          <Stack gap="xs" isFlexible>
+            <Inline isSpread isWrapping>
+              <AppText variant="heading" numberOfLines={2}>
+                {project.title}
+              </AppText>
+              <StatusPill label={t(`projects.statuses.${project.status}`)} tone={STATUS_TONES[project.status]} />
+            </Inline>
             <AppText variant="secondary" color="secondary" numberOfLines={2}>
               {joinParts(...project.events.map(({ event }) => event.name)) || project.clientName}
             </AppText>
           </Stack>
-          <StatusPill label={t(`projects.statuses.${project.status}`)} tone={STATUS_TONES[project.status]} />
         </Inline>
         <ProgressBar fraction={progress / 100} label={progressLabel} />
         <Inline isSpread isWrapping>

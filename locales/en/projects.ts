@@ -72,7 +72,7 @@ export const projects = {
     empty: "No crew yet",
     find: "Find",
     asked: "Asked",
-    notLinked: "Added by name",
+    notLinked: "By name",
     stillNeeded: "Still needed",
     neededCount_one: "{{count}} role to fill",
     neededCount_other: "{{count}} roles to fill",

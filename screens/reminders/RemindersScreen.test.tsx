@@ -30,7 +30,7 @@ test("all of 100 future reminders are listed", () => {
 });
 
 test("scheduled reminders are reported, so that the server does not push them", async () => {
-  const api = new TestApi();
+  const api = new TestApi().handle("put", "/me/local-reminders", () => undefined);
   const { id, fireAt } = buildReminder();
   const services = await createSyncedServices({ reminder: [buildReminder({ id })] }, api);
 

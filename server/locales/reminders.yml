@@ -5,7 +5,7 @@ reminders.event.title:
   hi: "%{text}"
 reminders.event.body:
   en: "The event is on %{date}. Charge the batteries and clear the cards."
-  ur: "فنکشن %{date} کو ہے۔ بیٹریاں چارج اور کارڈ خالی کر لیں۔"
+  ur: "تقریب %{date} کو ہے۔ بیٹریاں چارج اور کارڈ خالی کر لیں۔"
   hi: "फ़ंक्शन %{date} को है। बैटरियाँ चार्ज और कार्ड खाली कर लें।"
 reminders.deliverable.title:
   en: "%{text}"

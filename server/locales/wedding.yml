@@ -110,7 +110,7 @@ wedding.sections.before.items:
     वेन्यू और ड्रोन की परमिशन
 wedding.sections.after.name:
   en: "After the event"
-  ur: "فنکشن کے بعد"
+  ur: "تقریب کے بعد"
   hi: "फ़ंक्शन के बाद"
 wedding.sections.after.items:
   en: |-

@@ -28,7 +28,7 @@ const PROJECTS: [DemoProject; 6] = [
     DemoProject {
         owner: LAHORE_STUDIO, title: "Hira & Omar", client_name: "Omar Siddiqui", status: "shooting", age_in_days: 24,
         events: &[
-            ("Mayun", -1, "18:00", "21:00", "Bride’s home, Cantt"),
+            ("Mayun", -1, "18:00", "21:00", "Bride’s home"),
             ("Mehndi", 9, "20:00", "02:00", "Garden Hall"),
             ("Baraat", 10, "19:00", "23:00", "Royal Marquee"),
             ("Walima", 12, "13:00", "17:00", "Lake Club"),
