@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 
-import { createAccount, expect, openRoute, test } from "./support";
+import { createAccount, expect, openRoute, readData, test } from "./support";
 import { createSyncedDevice } from "./support/khata";
 import { bookCrew, createWedding } from "./support/projects";
 
@@ -99,6 +99,30 @@ test("crew lose the cached call sheet when their booking is cancelled", async ({
   await wedding.studio.api.POST("/bookings/{id}/cancel", { params, body: { reason: "Smaller event" } });
 
   await expect(findText(page, "No longer here")).toBeVisible(SYNC_DEADLINE);
+});
+
+test("an open role is filled through Free Crew", async ({ openPhone }) => {
+  const { studio, projectId, eventDate } = await createWedding();
+  const crew = await createAccount({ role: "freelancer", name: "Rida Noor", roles: ["photographer"] });
+  await crew.api.PATCH("/me/availability", { body: { dates: [eventDate], state: "available" } });
+  const { page } = await openPhone({ account: studio });
+  await openRoute(page, "Project", { projectId });
+  await pressButton(page, /Photographer.*Find/);
+  await pressButton(page, "See who is free that day");
+  await pressButton(page, /Rida Noor/);
+  await pressButton(page, "Send hire request");
+  await page.getByRole("textbox", { name: /Fee/ }).fill("15000");
+  await pressButton(page, "Send request");
+  await expect(findText(page, "Waiting for a reply")).toBeVisible();
+  const requests = await readData(
+    crew.api.GET("/hire-requests", { params: { query: { direction: "received" } } }),
+  );
+
+  const params = { path: { id: requests.items[0]?.id ?? "" } };
+  await crew.api.POST("/hire-requests/{id}/accept", { params, body: { saveAnyway: false } });
+
+  await openRoute(page, "Project", { projectId });
+  await expect(page.getByRole("button", { name: /Mehndi.*1 of 1/ })).toBeVisible(SYNC_DEADLINE);
 });
 
 test("a name fills an open role at once", async ({ openPhone }) => {

@@ -16,8 +16,19 @@ export function EventDateRow({ event, onChange }: EventDateRowProps): ReactEleme
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <EventRow event={event} trailing={<Icon name="calendar-outline" color="secondary" />} hasChevron={false} onPress={() => setIsOpen(true)} />
-      <DateSheet title={event.name} value={event.date} onChange={onChange} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      <EventRow
+        event={event}
+        trailing={<Icon name="calendar-outline" color="secondary" />}
+        hasChevron={false}
+        onPress={() => setIsOpen(true)}
+      />
+      <DateSheet
+        title={event.name}
+        value={event.date}
+        onChange={onChange}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

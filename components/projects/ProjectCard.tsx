@@ -47,7 +47,10 @@ export function ProjectCard({ project, now }: { project: ProjectSummary; now: nu
               <AppText variant="heading" numberOfLines={2}>
                 {project.title}
               </AppText>
-              <StatusPill label={t(`projects.statuses.${project.status}`)} tone={STATUS_TONES[project.status]} />
+              <StatusPill
+                label={t(`projects.statuses.${project.status}`)}
+                tone={STATUS_TONES[project.status]}
+              />
             </Inline>
             <AppText variant="secondary" color="secondary" numberOfLines={2}>
               {joinParts(...project.events.map(({ event }) => event.name)) || project.clientName}

@@ -10,6 +10,7 @@ export interface TestWedding {
   clientId: string;
   projectId: string;
   eventId: string;
+  eventDate: string;
   checklistId: string;
 }
 
@@ -23,13 +24,14 @@ export async function createWedding(): Promise<TestWedding> {
   const studio = await createAccount({ role: "studio" });
   const clientId = await createClient(studio, "Omar Siddiqui");
   const [projectId, eventId] = [randomUUID(), randomUUID()];
-  const events = [{ id: eventId, event: buildMehndi(), neededRoles: ["photographer" as const] }];
+  const event = buildMehndi();
+  const events = [{ id: eventId, event, neededRoles: ["photographer" as const] }];
   await studio.api.POST("/projects", {
     body: { id: projectId, title: "Hira & Omar", clientId, events, deliverables: [], saveAnyway: false },
   });
   const checklists = await (await createSyncedDevice(studio)).listRecords("checklist");
   const checklistId = checklists.find((checklist) => checklist.eventId === eventId)?.id ?? "";
-  return { studio, clientId, projectId, eventId, checklistId };
+  return { studio, clientId, projectId, eventId, eventDate: event.date, checklistId };
 }
 
 /** Creates the freelancer "Ayesha Malik" and books her for the Mehndi. */

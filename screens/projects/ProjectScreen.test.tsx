@@ -12,7 +12,9 @@ async function renderProject(
   records: Partial<SyncRecords> = {},
   tab?: ProjectTab,
 ): ReturnType<typeof renderScreen> {
-  const api = new TestApi().handle("put", "/deliverables/{id}", () => undefined).handle("delete", "/projects/{id}", () => undefined);
+  const api = new TestApi()
+    .handle("put", "/deliverables/{id}", () => undefined)
+    .handle("delete", "/projects/{id}", () => undefined);
   const services = await createSyncedServices(
     { project: [buildProject()], client: [buildClient()], ...records },
     api,
