@@ -40,7 +40,7 @@ export default function HomeScreen({
         />
       </Toolbar>
       {segment === "jobs" && <JobFeed cityId={cityId} onChangeCity={openCitySheet} />}
-      {segment === "community" && <CommunityFeed cityId={cityId} />}
+      {segment === "community" && <CommunityFeed />}
       {segment === "studios" && <StudioDirectory cityId={cityId} onChangeCity={openCitySheet} />}
       <CitySheet
         isOpen={isCitySheetOpen}
