@@ -75,7 +75,7 @@ export function ContentHeader({
           logoId={author.logoId}
           size={type === "comment" ? sizes.tile : undefined}
         />
-        <Stack gap="none" isFlexible>
+        <Stack gap="xs" isFlexible>
           <UserName user={author} />
           <AppText variant="secondary" color="secondary">
             {joinParts(

@@ -16,6 +16,7 @@ export const community = {
   comment: "Comment",
   commentCount_one: "{{count}} comment",
   commentCount_other: "{{count}} comments",
+  comments: "Comments, newest first",
   noComments: "No comments yet. Write the first one.",
   addComment: "Add a comment",
   editComment: "Edit your comment",

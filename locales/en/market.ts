@@ -51,7 +51,7 @@ export const market = {
   },
   empty: {
     title: "Nothing here yet",
-    sale: "Be the first to sell a camera, lens or light here.",
+    sale: "Be the first to sell your spare gear.",
     rental: "Gear that sits idle between weddings can earn rent.",
     digital: "Sell your presets, LUTs, album sheets and templates.",
     searchCountry: "Look in all cities",

@@ -18,6 +18,7 @@ export const community: typeof english = {
   comment: "कमेंट",
   commentCount_one: "{{count}} कमेंट",
   commentCount_other: "{{count}} कमेंट",
+  comments: "कमेंट, नए पहले",
   noComments: "अभी कोई कमेंट नहीं। पहला कमेंट आप करें।",
   addComment: "कमेंट लिखें",
   editComment: "अपना कमेंट बदलें",

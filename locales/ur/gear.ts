@@ -17,7 +17,7 @@ export const gear: typeof english = {
   serialHint: "انشورنس یا چوری کی رپورٹ میں کام آتا ہے۔ صرف آپ دیکھ سکتے ہیں۔",
   purchaseDate: "خریداری کی تاریخ",
   listingPrivacy: "اشتہار میں صرف نام اور تصویر جاتی ہے، سیریل نمبر یا مالیت نہیں۔",
-  deleteTitle: "یہ چیز حذف کریں؟",
+  deleteTitle: "یہ چیز ڈیلیٹ کریں؟",
   deleteMessage: "اس سے بنے اشتہار مارکیٹ میں رہیں گے۔",
   errors: {
     gear_inventory_full: "آپ زیادہ سے زیادہ {{limit}} چیزیں رکھ سکتے ہیں۔",

@@ -23,7 +23,7 @@ export const market: typeof english = {
     drone: "ڈرون",
     preset: "پری سیٹ",
     lut: "LUTs",
-    psd: "PSD فائلیں",
+    psd: "فوٹوشاپ فائلیں",
     template: "ٹیمپلیٹ",
     other: "دیگر",
   },
@@ -83,8 +83,8 @@ export const market: typeof english = {
     open: "لنک کھولیں",
   },
   deletion: {
-    title: "یہ اشتہار حذف کریں؟",
-    message: "اس کی تصویریں بھی حذف ہو جائیں گی۔ چیٹ اور ریویو باقی رہیں گے۔",
+    title: "یہ اشتہار ڈیلیٹ کریں؟",
+    message: "اس کی تصویریں بھی ڈیلیٹ ہو جائیں گی۔ چیٹ اور ریویو باقی رہیں گے۔",
   },
   reviews: {
     title: "خریداروں کے ریویو",

@@ -53,6 +53,7 @@ function PostDiscussion({ post }: { post: Post }): ReactElement {
         query={comments}
         layout="rows"
         getKey={(comment) => comment.id}
+        getSectionTitle={() => t("community.comments")}
         renderItem={renderComment}
         header={<PostCard post={post} onDeleted={navigation.goBack} />}
         empty={

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type Listing, useListing } from "@/api/market";
+import { type Listing, type ListingStatus, useListing } from "@/api/market";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Body } from "@/components/layout/Body";
@@ -16,6 +16,12 @@ import { useAccount } from "@/hooks/useAccount";
 import { useAction } from "@/hooks/useAction";
 import type { ScreenProps } from "@/navigation/types";
 import { getServices } from "@/services/registry";
+
+/** The status change that the seller most likely needs. A rental goes out and comes back. */
+function getNextStatus({ kind, status }: Listing): ListingStatus {
+  if (kind === "rental") return status === "active" ? "reserved" : "active";
+  return status === "sold" ? "active" : "sold";
+}
 
 function ShareButton({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +39,7 @@ function ListingView({ listing, onRefresh }: ListingViewProps): ReactElement {
   const navigation = useNavigation();
   const isOwn = listing.seller.id === useAccount().id;
   const { changeStatus, openMenu } = useSellerActions(listing, navigation.goBack);
-  const nextStatus = listing.status === "sold" ? "active" : "sold";
+  const nextStatus = getNextStatus(listing);
   const openReport = (): void =>
     navigation.navigate("Report", { targetType: "listing", targetId: listing.id });
   const openThread = (): void =>

@@ -85,7 +85,7 @@ export default function MarketScreen(): ReactElement {
       icon="storefront"
       title={t("market.empty.title")}
       message={t(`market.empty.${kind}`)}
-      action={createAction}
+      action={{ ...createAction, label: t("market.newListing") }}
       secondaryAction={
         isCountryWide
           ? undefined

@@ -29,12 +29,14 @@ CREATE INDEX listings_city_price ON listings (kind, city_id, price, id) WHERE st
 CREATE INDEX listings_country_newest ON listings (kind, country, created_at, id) WHERE status <> 'sold';
 CREATE INDEX listings_country_price ON listings (kind, country, price, id) WHERE status <> 'sold';
 
--- The keys of the search index: the first 1 to 8 characters of each word, and the listing's filter values.
--- The length is market::search_text::MAX_PREFIX_LENGTH.
+-- The keys of the search index: the category, the city and the first 1 to 8 characters of each word
+-- (market::search_text::MAX_PREFIX_LENGTH). Each starts with the kind and country, which every search names,
+-- so a search intersects shorter posting lists.
 CREATE FUNCTION build_search_keys(search_text text, kind text, category text, city_id text, country text)
 RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ARRAY[kind || ':' || category, kind || ':' || city_id, kind || ':' || country] || ARRAY(
-    SELECT left(word, generate_series(1, least(length(word), 8))) FROM string_to_table(search_text, ' ') AS word
+RETURN ARRAY[kind || country || ':category=' || category, kind || country || ':city=' || city_id] || ARRAY(
+    SELECT kind || country || ':' || left(word, generate_series(1, least(length(word), 8)))
+    FROM string_to_table(search_text, ' ') AS word
 );
 
 -- Without fastupdate, no search scans a pending list.

@@ -73,21 +73,22 @@ impl ListingSearch<'_> {
 
     /// OFFSET 0 keeps the other conditions outside the sort, so they run only until the page is full.
     fn select_index_matches(&self, words: &[String]) -> Sql {
-        let word_keys: Vec<String> = words.iter().map(|word| build_index_key(word)).collect();
+        let mut keys: Vec<String> = words.iter().map(|word| build_index_key(word)).collect();
+        if !self.is_country_wide() {
+            keys.push(format!("city={}", self.filter.city_id));
+        }
         let mut sql = Sql::new(format!(
             r#"SELECT id FROM (SELECT {CANDIDATE_COLUMNS} FROM listings WHERE status <> 'sold'
-               AND build_search_keys(search_text, kind, category, city_id, country) COLLATE "C" @> ("#
+               AND build_search_keys(search_text, kind, category, city_id, country) COLLATE "C" @> ARRAY(SELECT "#
         ));
-        sql.push_bind(word_keys).push(" || ARRAY[");
-        sql.push_bind(self.filter.kind).push(" || ':' || ");
-        self.push_area_value(&mut sql);
+        sql.push_bind(self.filter.kind)
+            .push(" || ")
+            .push_bind(self.country);
+        sql.push(" || ':' || unnest(").push_bind(keys);
         if let Some(category) = self.filter.category {
-            sql.push(", ")
-                .push_bind(self.filter.kind)
-                .push(" || ':' || ")
-                .push_bind(category);
+            sql.push(" || ('category=' || ").push_bind(category).push(")");
         }
-        sql.push("])").push(self.get_order_clause());
+        sql.push("))").push(self.get_order_clause());
         sql.push(" OFFSET 0) AS candidates WHERE true");
         sql
     }
@@ -124,19 +125,10 @@ impl ListingSearch<'_> {
     fn push_area(&self, sql: &mut Sql) {
         sql.push("status <> 'sold' AND kind = ")
             .push_bind(self.filter.kind);
-        sql.push(if self.is_country_wide() {
-            " AND country = "
-        } else {
-            " AND city_id = "
-        });
-        self.push_area_value(sql);
-    }
-
-    fn push_area_value(&self, sql: &mut Sql) {
         if self.is_country_wide() {
-            sql.push_bind(self.country);
+            sql.push(" AND country = ").push_bind(self.country);
         } else {
-            sql.push_bind(&self.filter.city_id);
+            sql.push(" AND city_id = ").push_bind(&self.filter.city_id);
         }
     }
 
