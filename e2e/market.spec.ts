@@ -68,9 +68,8 @@ test("a seller lists and sells a lens, and the buyer who chatted reviews it", as
     await seller.getByRole("radio", { name: "Lens" }).click();
     await seller.getByRole("radio", { name: "Like new" }).click();
     await seller.getByRole("textbox", { name: "Price" }).fill("48k");
-    await expect(
-      seller.getByRole("button", { name: "Photo 1 of 1" }).locator("img[src*='/media/']"),
-    ).toBeVisible();
+    await expect(seller.getByRole("button", { name: "Photo 1 of 1" })).toBeVisible();
+    await expect(seller.getByLabel("Uploading")).toBeHidden();
     await pressButton(seller, "Publish");
     await expect(seller.getByRole("button", { name: "Mark as sold" })).toBeVisible();
   });
