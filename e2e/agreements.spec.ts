@@ -63,7 +63,7 @@ test("fills a new agreement from its quotation", async ({ openPhone }) => {
 
   await openRoute(page, "AgreementForm", { quotationId });
 
-  await expect(page.getByLabel("Fee", { exact: true })).toHaveValue("Rs 80,000");
+  await expect(page.getByLabel("Fee", { exact: true })).toHaveValue("Rs\u00a080,000");
 });
 
 test("makes an agreement from an own template", async ({ openPhone }) => {

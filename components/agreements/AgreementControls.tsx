@@ -97,10 +97,17 @@ export function AgreementMenu({ agreement, actions }: AgreementControlsProps): R
           title={t("agreements.revoke.label")}
           onPress={actions.revokeLink.run}
           isDestructive
+          hasChevron={false}
         />
       )}
       {(!isSigned || isImported) && (
-        <Row icon="trash" title={t("agreements.remove.label")} onPress={actions.remove.run} isDestructive />
+        <Row
+          icon="trash"
+          title={t("agreements.remove.label")}
+          onPress={actions.remove.run}
+          isDestructive
+          hasChevron={false}
+        />
       )}
     </RowGroup>
   );

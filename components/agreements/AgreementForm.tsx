@@ -116,7 +116,8 @@ export function AgreementForm({ title, defaultValues, onSaved }: AgreementFormPr
   }
 
   function selectClient(selectedId: string): void {
-    const { their_name: _previousName, ...otherValues } = fieldValues;
+    // A new client is reported only once stored, so the rendered values can be out of date by then.
+    const { their_name: _previousName, ...otherValues } = form.bindField("fieldValues").value;
     form.setValue("clientId", selectedId);
     form.setValue("fieldValues", otherValues);
   }

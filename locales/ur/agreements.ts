@@ -92,7 +92,7 @@ export const agreements: typeof english = {
     submit: "منظور کر کے دستخط کریں",
   },
   templates: {
-    title: "ٹیمپلیٹس",
+    title: "معاہدوں کے نمونے",
     own: "میرے ٹیمپلیٹس",
     builtIn: "تیار ٹیمپلیٹ سے شروع کریں",
     create: "نیا ٹیمپلیٹ",

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { type AgreementStatus, type AgreementSummary, useAgreements } from "@/api/agreements";
+import { AppText } from "@/components/AppText";
 import { FilterChips } from "@/components/ChipRow";
 import { FloatingButton } from "@/components/FloatingButton";
 import { PagedList } from "@/components/layout/PagedList";
@@ -30,7 +31,17 @@ function AgreementRow({ agreement }: { agreement: AgreementSummary }): ReactElem
   return (
     <Row
       title={agreement.clientName}
-      subtitle={joinParts(date, isImported && t("agreements.imported"), agreement.title)}
+      subtitle={
+        <>
+          <AppText variant="secondary" color="secondary">
+            {agreement.title}
+          </AppText>
+          <AppText variant="secondary" color="secondary">
+            {joinParts(date, isImported && t("agreements.imported"))}
+          </AppText>
+        </>
+      }
+      hasChevron={false}
       trailing={<StatusPill tone={STATUS_TONES[status]} label={t(`agreements.statuses.${status}`)} />}
       onPress={() => navigation.navigate("Agreement", { agreementId: id })}
     />

@@ -41,7 +41,7 @@ img { max-width: 100%; }
 .brand { display: flex; align-items: center; gap: 8px; font-size: 1.0625rem; font-weight: 700; }
 /* System fonts and one tiny subset, so that the switcher alone downloads no script's whole font. */
 @font-face { font-family: "Hindi Name"; font-display: swap; src: url(/static/language-name-hi.woff2); unicode-range: U+900-97F; }
-.languages { display: flex; font: 0.8125rem/1 system-ui, "Hindi Name", sans-serif; }
+.languages { display: flex; font: 0.8125rem/1 "Hindi Name", system-ui, sans-serif; }
 .languages a { display: grid; place-items: center; min-width: 44px; min-height: 44px; padding-inline: 8px; color: var(--secondary); text-decoration: none; }
 .languages [aria-current] { color: var(--text); font-weight: 700; box-shadow: inset 0 -2px var(--gold); }
 .site-footer { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 24px; padding-block: 24px; font-size: 0.8125rem; }

@@ -35,7 +35,9 @@
   {%- for document in documents.iter() %}
   <a class="row spread document" href="{{ document.path }}">
     <span>
+      {%- if !document.title.is_empty() %}
       <strong><bdi class="user-text">{{ document.title }}</bdi></strong><br>
+      {%- endif %}
       <span class="secondary small">{{ document.caption }}{% if let Some(amount) = document.amount %} · <span class="money">{{ amount }}</span>{% endif %}</span>
     </span>
     <span class="pill {{ document.badge.tone }}">{{ self.format_badge(document.badge) }}</span>
