@@ -9,4 +9,5 @@ export const limits = {
   eventCount: 30,
   amount: 1_000_000_000_000,
   quantity: 100_000,
+  backupByteCount: 200 * 1024 * 1024,
 } as const;

@@ -1,5 +1,6 @@
 import { agreements } from "@/locales/en/agreements";
 import { auth } from "@/locales/en/auth";
+import { backups } from "@/locales/en/backups";
 import { bookings } from "@/locales/en/bookings";
 import { calendar } from "@/locales/en/calendar";
 import { chat } from "@/locales/en/chat";
@@ -55,5 +56,6 @@ export const translation = {
   verification,
   support,
   reports,
+  backups,
   deletion,
 };

@@ -1,5 +1,6 @@
 import { agreements } from "@/locales/hi/agreements";
 import { auth } from "@/locales/hi/auth";
+import { backups } from "@/locales/hi/backups";
 import { bookings } from "@/locales/hi/bookings";
 import { calendar } from "@/locales/hi/calendar";
 import { chat } from "@/locales/hi/chat";
@@ -55,5 +56,6 @@ export const translation = {
   verification,
   support,
   reports,
+  backups,
   deletion,
 };

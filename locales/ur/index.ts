@@ -1,5 +1,6 @@
 import { agreements } from "@/locales/ur/agreements";
 import { auth } from "@/locales/ur/auth";
+import { backups } from "@/locales/ur/backups";
 import { bookings } from "@/locales/ur/bookings";
 import { calendar } from "@/locales/ur/calendar";
 import { chat } from "@/locales/ur/chat";
@@ -55,5 +56,6 @@ export const translation = {
   verification,
   support,
   reports,
+  backups,
   deletion,
 };

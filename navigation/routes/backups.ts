@@ -4,4 +4,6 @@ export type BackupRoutes = {
   Backup: undefined;
 };
 
-export const backupScreens: ScreenRegistry<BackupRoutes> = {};
+export const backupScreens: ScreenRegistry<BackupRoutes> = {
+  Backup: { load: () => require("@/screens/backups/BackupScreen"), path: "backup" },
+};

@@ -75,6 +75,7 @@ pub fn router() -> OpenApiRouter<AppState> {
 pub fn list_scheduled_tasks() -> Vec<ScheduledTask> {
     [
         auth::list_scheduled_tasks(),
+        backups::list_scheduled_tasks(),
         bookings::list_scheduled_tasks(),
         deletion::list_scheduled_tasks(),
         hire_requests::list_scheduled_tasks(),

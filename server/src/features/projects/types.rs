@@ -10,7 +10,7 @@ use crate::{
     limits::{MAX_AMOUNT, MAX_DESCRIPTION_LENGTH, MAX_EVENTS, MAX_NAME_LENGTH},
 };
 
-pub(super) const MAX_CREW_PER_EVENT: usize = 80;
+pub const MAX_CREW_PER_EVENT: usize = 80;
 const MAX_CONTACTS: usize = 10;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]

@@ -10,7 +10,7 @@ use crate::features::notifications::NotificationTarget;
 const MAX_TEXT_LENGTH: usize = 300;
 const MAX_LOCAL_REMINDERS: usize = 60;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
 pub enum ReminderKind {

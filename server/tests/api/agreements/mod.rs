@@ -1,4 +1,4 @@
 mod drafts;
-mod fixture;
+pub mod fixture;
 mod rules;
 mod signing;

@@ -1,6 +1,6 @@
 mod answers;
 mod editing;
-mod fixture;
+pub mod fixture;
 mod links;
 mod page;
 mod project_setup;
