@@ -56,20 +56,23 @@ export function createAccount(account: NewAccount, baseUrl?: string): Promise<Te
 }
 
 /** Every test shares the demo accounts, so a test that writes uses `createAccount` instead. */
-export function signInDemoAccount(key: DemoKey): Promise<TestAccount> {
-  return requestSession("/dev/sign-in", { key });
+export function signInDemoAccount(key: DemoKey, baseUrl?: string): Promise<TestAccount> {
+  return requestSession("/dev/sign-in", { key }, baseUrl);
 }
 
 /** Returns the latest code sent to a phone number or e-mail address. */
-export async function readSentCode(identifier: string): Promise<string> {
-  const url = `${getApiUrl()}/dev/codes?${new URLSearchParams({ identifier })}`;
+export async function readSentCode(identifier: string, baseUrl: string = getApiUrl()): Promise<string> {
+  const url = `${baseUrl}/dev/codes?${new URLSearchParams({ identifier })}`;
   const { code }: { code: string } = await (await fetchOrThrow(new Request(url))).json();
   return code;
 }
 
 /** Signs in with a new e-mail address, as a user who has not yet chosen a role. */
-export async function createAccountWithoutProfile(): Promise<TestAccount> {
+export async function createAccountWithoutProfile(baseUrl?: string): Promise<TestAccount> {
   const identifier = `${crypto.randomUUID()}@example.com`;
-  await createApiClient().POST("/auth/request", { body: { identifier, country: "PK", language: "en" } });
-  return requestSession("/auth/verify", { identifier, code: await readSentCode(identifier), language: "en" });
+  await createApiClient(undefined, baseUrl).POST("/auth/request", {
+    body: { identifier, country: "PK", language: "en" },
+  });
+  const code = await readSentCode(identifier, baseUrl);
+  return requestSession("/auth/verify", { identifier, code, language: "en" }, baseUrl);
 }

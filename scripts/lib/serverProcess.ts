@@ -35,7 +35,7 @@ export async function createScratchStorage(): Promise<ScratchStorage> {
   };
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const listener = net.createServer().listen(0, "127.0.0.1");
   await once(listener, "listening");
   const { port } = listener.address() as net.AddressInfo;
@@ -59,9 +59,13 @@ export async function waitUntilHealthy(url: string, child: ChildProcess): Promis
   throw new Error(`The server at ${url} was not healthy within ${STARTUP_TIMEOUT_MS} ms.`);
 }
 
-/** Starts `executable` on a free loopback port, with its output appended to `logPath`. */
-export async function startServer(executable: string, env: object, logPath: string): Promise<RunningServer> {
-  const port = await findFreePort();
+/** Starts `executable` on `env.PORT` or a free loopback port, with its output appended to `logPath`. */
+export async function startServer(
+  executable: string,
+  env: Record<string, string>,
+  logPath: string,
+): Promise<RunningServer> {
+  const port = env.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   fs.mkdirSync(path.dirname(logPath), { recursive: true });
   const log = fs.openSync(logPath, "a");

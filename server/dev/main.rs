@@ -36,6 +36,9 @@ struct Arguments {
     public_url: Option<Url>,
     #[arg(long, env, default_value = concat!(env!("CARGO_MANIFEST_DIR"), "/.data"))]
     media_directory: PathBuf,
+    /// An S3-compatible bucket to use instead, reached with the AWS_* variables.
+    #[arg(long, env)]
+    media_bucket: Option<String>,
     #[arg(long, env, default_value = "a key for development only, known to everyone")]
     secret_key: String,
     #[command(subcommand)]
@@ -85,7 +88,10 @@ async fn serve(arguments: Arguments) -> Result<(), BoxError> {
         code_requests_per_address: CODE_REQUESTS_PER_ADDRESS,
     };
     let fakes = Fakes::default();
-    let adapters = fakes.build_adapters(media_store::open_directory(&arguments.media_directory)?);
+    let adapters = fakes.build_adapters(match &arguments.media_bucket {
+        Some(bucket_name) => media_store::open_bucket(bucket_name)?,
+        None => media_store::open_directory(&arguments.media_directory)?,
+    });
     let pool = database::prepare_database(&arguments.database_url).await?;
     let state = AppState::new(pool, settings, adapters)?;
 
