@@ -33,10 +33,10 @@ export async function listMessageIds({ recipient, threadId }: Conversation): Pro
 }
 
 /** Uploads a public image, and returns its id. */
-export async function uploadImage({ api }: TestAccount): Promise<string> {
+export async function uploadImage({ api }: TestAccount, image: Blob = IMAGE): Promise<string> {
   const form = new FormData();
   form.set("purpose", "portfolio");
-  form.set("file", IMAGE);
+  form.set("file", image);
   const body = { purpose: "portfolio", file: "" } as const;
   return (await readData(api.POST("/media", { body, bodySerializer: () => form }))).id;
 }

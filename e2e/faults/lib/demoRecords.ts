@@ -49,6 +49,7 @@ const RECORD_QUERIES: Record<string, string> = {
     WHERE project_id IN ${OWN_PROJECTS}`,
   "/quotations/": "SELECT * FROM quotations WHERE owner_id = $1 AND status = 'sent'",
   "/reminders/": "SELECT * FROM reminders WHERE owner_id = $1 AND source_id IS NULL",
+  "/restore-files/": "SELECT * FROM restore_files WHERE user_id = $1 AND purpose = 'upload'",
   "/sellers/": OTHER_USER,
   "/threads/": "SELECT * FROM threads WHERE $1 IN (first_user_id, second_user_id)",
   "/tickets/": "SELECT * FROM tickets WHERE user_id = $1",
@@ -102,15 +103,19 @@ const SETUP_OPERATIONS = [
 
 export const OWNER: DemoKey = "lahore-studio";
 
+function listIdParameters(route: string): string[] {
+  return route.match(/\w*id(?=\})/gi) ?? [];
+}
+
 async function findFirstRow(database: Client, sql: string): Promise<FieldValues | undefined> {
   const ownerIdSql = `(SELECT id FROM users WHERE email = '${OWNER}@example.com')`;
   const { rows } = await database.query(`${sql.replaceAll("$1", ownerIdSql)} ORDER BY id LIMIT 1`);
   return rows[0];
 }
 
-/** Returns the row that the operation's path names, or an empty object for a path without parameters. */
+/** Returns the row that the operation's path names, or an empty object for a path without ids. */
 export async function loadRecord(database: Client, { route }: Operation): Promise<FieldValues> {
-  if (!route.includes("{")) return {};
+  if (listIdParameters(route).length === 0) return {};
   const [, sql] = Object.entries(RECORD_QUERIES).findLast(([prefix]) => route.startsWith(prefix)) ?? [];
   const record = sql && (await findFirstRow(database, sql));
   if (!record) throw new Error(`RECORD_QUERIES finds no demo record for the route ${route}`);
@@ -128,7 +133,7 @@ async function loadBodyValues(database: Client, operation: Operation): Promise<F
 export async function loadValidValues(database: Client, operation: Operation): Promise<FieldValues> {
   const values = await loadBodyValues(database, operation);
   const record = await loadRecord(database, operation);
-  for (const name of operation.route.match(/(?<=\{)\w+/g) ?? []) values[`path.${name}`] = record[name];
+  for (const name of listIdParameters(operation.route)) values[`path.${name}`] = record[name];
   return values;
 }
 
@@ -139,4 +144,7 @@ export async function createMissingRecords(database: Client, baseUrl: string): P
     const loadValues = operation.method === "PUT" ? loadBodyValues : loadValidValues;
     await sendRequest({ baseUrl, token }, operation, await loadValues(database, operation));
   }
+  const headers = { Authorization: `Bearer ${token}` };
+  const backup = await (await fetch(`${baseUrl}/backup`, { headers })).blob();
+  await fetch(`${baseUrl}/restore-files`, { method: "POST", headers, body: backup });
 }
