@@ -9,4 +9,5 @@
   <p>{{ section.text }}</p>
 </section>
 {% endfor %}
+<a class="button" href="{{ page.localize_path("/delete-account") }}">{{ page.translate("deletion.title") }}</a>
 {% endblock %}

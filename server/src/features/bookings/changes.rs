@@ -43,10 +43,14 @@ pub(super) async fn notify_party(
     };
     let target = NotificationTarget::Booking { id: booking.id };
     let notification = NewNotification::new(NotificationCategory::Bookings, kind, target)
-        .with_text("name", actor_name)
         .with_text("event", &booking.event.name)
         .with_date("date", booking.event.date)
         .with_actor(actor_id);
+    let notification = if actor_name.is_empty() {
+        notification.with_translation("name", "deletion.deleted_user")
+    } else {
+        notification.with_text("name", actor_name)
+    };
     transaction.notify(recipient_id, notification);
     Ok(())
 }
