@@ -1,1 +1,24 @@
-export const reports = { errors: {} };
+export const reports = {
+  months: "{{monthCount}} months",
+  receivedSince: "Received since {{date}}",
+  pending: "{{amount}} pending today",
+  bookings: "Bookings",
+  accepted: "Quotations accepted",
+  bookingsChart: "Bookings by month",
+  acceptedChart: "Accepted quotations by month",
+  export: "Export as CSV, for Excel or your accountant",
+  preparing: "Preparing the file…",
+  entities: {
+    clients: "Clients and balances",
+    khata: "Khata entries",
+    quotations: "Quotations",
+    bookings: "Bookings",
+    projects: "Projects",
+    deliverables: "Deliverables",
+    agreements: "Agreements",
+    gear: "My Gear",
+  },
+  backup: "Backup and restore",
+  backupDetail: "All your records in one file",
+  errors: {},
+};

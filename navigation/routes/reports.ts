@@ -5,4 +5,7 @@ export type ReportRoutes = {
   DeleteAccount: undefined;
 };
 
-export const reportScreens: ScreenRegistry<ReportRoutes> = {};
+export const reportScreens: ScreenRegistry<ReportRoutes> = {
+  Reports: { load: () => require("@/screens/reports/ReportsScreen") },
+  DeleteAccount: { load: () => require("@/screens/deletion/DeleteAccountScreen") },
+};

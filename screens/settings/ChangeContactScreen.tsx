@@ -7,16 +7,13 @@ import { requestContactCode, useConfirmContact } from "@/api/settings";
 import { AppText } from "@/components/AppText";
 import { CodeField, codeSchema } from "@/components/auth/CodeField";
 import { IdentifierField } from "@/components/auth/IdentifierField";
-import { Button } from "@/components/Button";
+import { ResendCodeButton } from "@/components/auth/ResendCodeButton";
 import { FormScreen } from "@/components/form/FormScreen";
 import type { Country } from "@/constants/countries";
 import { useAccount } from "@/hooks/useAccount";
-import { useAction } from "@/hooks/useAction";
 import { useAppForm } from "@/hooks/useAppForm";
 import { useCloseAfterSave } from "@/hooks/useCloseAfterSave";
-import { useCountdown } from "@/hooks/useCountdown";
 import type { ScreenProps } from "@/navigation/types";
-import { showToast } from "@/stores/toast";
 import { isolateLeftToRight } from "@/utils/text";
 import { requiredText } from "@/utils/validation";
 
@@ -35,16 +32,11 @@ interface CodeStepProps {
 function CodeStep({ title, request, country, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const { identifier } = request;
-  const { secondsLeft, restart } = useCountdown(request.resendAfterSeconds);
   const form = useAppForm({
     defaultValues: { identifier, code: "" },
     schema: codeFormSchema,
     save: useConfirmContact().mutateAsync,
     onSaved: useCloseAfterSave(),
-  });
-  const resendCode = useAction(async () => {
-    restart((await requestContactCode(identifier, country)).resendAfterSeconds);
-    showToast(t("auth.codeResent"));
   });
 
   return (
@@ -53,12 +45,9 @@ function CodeStep({ title, request, country, onBack }: CodeStepProps): ReactElem
         {t("auth.codeSentTo", { identifier: isolateLeftToRight(identifier) })}
       </AppText>
       <CodeField {...form.bindField("code")} onComplete={form.submit} />
-      <Button
-        variant="link"
-        label={secondsLeft > 0 ? t("auth.resendIn", { seconds: secondsLeft }) : t("auth.resend")}
-        isDisabled={secondsLeft > 0}
-        isBusy={resendCode.isRunning}
-        onPress={resendCode.run}
+      <ResendCodeButton
+        initialDelaySeconds={request.resendAfterSeconds}
+        requestCode={() => requestContactCode(identifier, country)}
       />
     </FormScreen>
   );

@@ -100,11 +100,13 @@ async fn assert_absent(pool: &PgPool, values: &[String], allowed_tables: &[&str]
     );
 }
 
+/// Omits values that several demo users share, such as a sample IBAN.
 async fn list_personal_values(pool: &PgPool, user_id: Uuid) -> Vec<String> {
     let query = sqlx::query_scalar(
         "SELECT value FROM users,
                 unnest(ARRAY[name, phone, email, bio, upi_id, iban, wallet_number, tax_number]) value
-         WHERE id = $1 AND value <> ''",
+         WHERE id = $1 AND value <> ''
+           AND NOT EXISTS (SELECT FROM users other WHERE other.id <> $1 AND strpos(to_json(other)::text, value) > 0)",
     );
     query.bind(user_id).fetch_all(pool).await.unwrap()
 }
@@ -155,4 +157,13 @@ async fn erases_a_studio(pool: PgPool) {
 #[sqlx::test(migrations = false)]
 async fn erases_a_freelancer(pool: PgPool) {
     check_erasure(&seed_demo(pool).await, users::LAHORE_FREELANCER.get_id()).await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn erases_a_client(pool: PgPool) {
+    let demo = seed_demo(pool).await;
+    let query = sqlx::query_scalar("SELECT client_user_id FROM bookings WHERE client_user_id IS NOT NULL");
+    let client_id = query.fetch_one(&demo.state.pool).await.unwrap();
+
+    check_erasure(&demo, client_id).await;
 }

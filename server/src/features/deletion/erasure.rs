@@ -35,6 +35,7 @@ const RECORDS: &[&str] = &[
     "DELETE FROM saved_crew WHERE $1 IN (user_id, crew_id)",
     "DELETE FROM verifications WHERE user_id = $1",
     "DELETE FROM tickets WHERE user_id = $1",
+    "DELETE FROM restore_files WHERE user_id = $1",
     // Public content
     "DELETE FROM packages WHERE user_id = $1",
     "DELETE FROM portfolio_items WHERE user_id = $1",
