@@ -20,14 +20,14 @@ test("backs up, refuses a truncated copy, restores and undoes", async ({ openPho
 
   await chooseBackupFile(page, t, backup);
   await expect(page.getByText("1 to remove")).toBeVisible();
-  await confirmRestore(page, t, "Restore");
+  await confirmRestore(page, t);
   await openRoute(page, "Khata");
   await expect(page.getByText("Omar Siddiqui").filter({ visible: true })).toBeVisible();
   await expect(laterClient).toBeHidden();
 
   await openRoute(page, "Backup");
   await page.getByRole("button", { name: "Undo the last restore" }).click();
-  await confirmRestore(page, t, "Undo the last restore");
+  await confirmRestore(page, t);
   await openRoute(page, "Khata");
   await expect(laterClient).toBeVisible();
 });

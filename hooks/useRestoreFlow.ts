@@ -6,7 +6,7 @@ import { getServices } from "@/services/registry";
 export type RestoreStep =
   | { name: "idle" }
   | { name: "uploading"; fileName: string; fraction: number }
-  | { name: "failed"; fileName: string; error: unknown }
+  | { name: "failed"; error: unknown }
   | { name: "previewing"; preview: RestorePreview; isUndo: boolean }
   | { name: "restored"; isUndo: boolean };
 
@@ -33,7 +33,7 @@ export function useRestoreFlow(): RestoreFlow {
       );
       setStep({ name: "previewing", preview, isUndo: false });
     } catch (error) {
-      setStep({ name: "failed", fileName, error });
+      setStep({ name: "failed", error });
     }
     // The picker hands over a copy in the cache.
     await files.remove(document.uri);

@@ -24,7 +24,7 @@ export function RestoreProgress({ step }: { step: RestoreStep }): ReactElement |
         <Stack>
           <AppText numberOfLines={1}>{step.fileName}</AppText>
           <ProgressBar fraction={step.fraction} label={label} />
-          <AppText variant="caption" color="secondary">
+          <AppText variant="secondary" color="secondary">
             {label}
           </AppText>
         </Stack>

@@ -5,6 +5,7 @@ import { type RestoreChange, type RestorePreview, useRestoreBackup } from "@/api
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Body } from "@/components/layout/Body";
+import { Columns } from "@/components/layout/Columns";
 import { Footer } from "@/components/layout/Footer";
 import { Notice } from "@/components/Notice";
 import { Row } from "@/components/Row";
@@ -105,24 +106,25 @@ export function RestoreReview({ preview, isUndo, onRestored, onCancel }: Restore
             </RowGroup>
           </Section>
         )}
-        <AppText variant="caption" color="secondary">
+        <AppText variant="secondary" color="secondary">
           {t("backups.preview.kept")}
         </AppText>
       </Body>
       <Footer>
-        {changes.length > 0 && (
+        <Columns>
           <Button
-            label={t(isUndo ? "backups.undo.action" : "backups.restore")}
+            variant="secondary"
+            label={t("common.cancel")}
+            isDisabled={restoreBackup.isPending}
+            onPress={onCancel}
+          />
+          <Button
+            label={t("backups.restore")}
             isBusy={restoreBackup.isPending}
+            isDisabled={changes.length === 0}
             onPress={restore.run}
           />
-        )}
-        <Button
-          variant="secondary"
-          label={t("common.cancel")}
-          isDisabled={restoreBackup.isPending}
-          onPress={onCancel}
-        />
+        </Columns>
       </Footer>
     </>
   );

@@ -35,7 +35,7 @@ export const screenshots: ScreenshotDefinition[] = [
     account: createStudio,
     steps: async ({ page, t }) => {
       await chooseBackupFile(page, t, readVersion1Backup());
-      await confirmRestore(page, t, t("backups.restore"));
+      await confirmRestore(page, t);
       await page.getByRole("button", { name: t("backups.undo.action") }).waitFor();
     },
   },

@@ -15,9 +15,9 @@ export async function chooseBackupFile(page: Page, t: Phone["t"], buffer: Buffer
   await (await fileChooser).setFiles({ name: "lamha-backup.jsonl.gz", mimeType: "application/gzip", buffer });
 }
 
-export async function confirmRestore(page: Page, t: Phone["t"], buttonLabel: string): Promise<void> {
+export async function confirmRestore(page: Page, t: Phone["t"]): Promise<void> {
   await page.getByRole("heading", { name: t("backups.preview.title") }).waitFor();
-  await page.getByRole("button", { name: buttonLabel, exact: true }).click();
+  await page.getByRole("button", { name: t("backups.restore"), exact: true }).click();
   await page.getByRole("button", { name: t("backups.confirm.action"), exact: true }).click();
   await page.getByText(t("backups.otherPhones")).waitFor();
 }

@@ -81,7 +81,7 @@ export default function BackupScreen(): ReactElement {
               </Card>
             ) : null}
           </Section>
-          <AppText variant="caption" color="secondary">
+          <AppText variant="secondary" color="secondary">
             {t("backups.privacy")}
           </AppText>
         </Body>

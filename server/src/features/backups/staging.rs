@@ -157,6 +157,11 @@ pub async fn replace_records(
     user_id: Uuid,
     logo_id: Option<Uuid>,
 ) -> ApiResult<()> {
+    run_script(
+        connection,
+        include_str!("sql/skip_unchanged_entries.sql").to_owned(),
+    )
+    .await?;
     let deletion = build_script(
         TABLES.iter().rev(),
         |Table {

@@ -7,7 +7,7 @@ use super::file::{
 };
 use crate::{
     harness::{ApiClient, ResponseExt, TestApp, get_id},
-    sync::device::{Device, create_client, download_records},
+    sync::device::{Device, build_client_upsert, create_client, download_records},
 };
 
 async fn restore_version_1(pool: PgPool) -> ApiClient {
@@ -140,4 +140,18 @@ async fn hides_an_upload_from_other_users(pool: PgPool) {
     let response = confirm_restore(&app.create_studio().await, &preview).await;
 
     response.assert_error_code("backup_expired");
+}
+
+#[sqlx::test(migrations = false)]
+async fn reverts_an_edited_client_and_keeps_its_entries(pool: PgPool) {
+    let studio = restore_version_1(pool).await;
+    let mut backup = Backup::download(&studio).await;
+    let client_id = get_id(backup.get_row("client"));
+    Device::new(&studio)
+        .apply(build_client_upsert(client_id, "Renamed"))
+        .await;
+
+    restore_backup(&studio, backup.to_bytes()).await;
+
+    assert_eq!(Backup::download(&studio).await.records, backup.records);
 }
