@@ -43,6 +43,9 @@ export function DeletionCodeStep({
       onBack={onBack}
     >
       <Notice tone="warning" message={t("deletion.warning")} />
+      <AppText role="heading" variant="cardTitle">
+        {t("deletion.enterCode")}
+      </AppText>
       <AppText color="secondary">
         {t("auth.codeSentTo", { identifier: isolateLeftToRight(identifier) })}
       </AppText>

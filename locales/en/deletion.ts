@@ -11,6 +11,7 @@ export const deletion = {
   confirm: "Delete my account forever",
   deleted: "Your account is deleted",
   backup: "Save a backup first",
+  enterCode: "Enter the code to confirm",
   sendTo: "Send the code to",
   errors: {},
 };

@@ -13,6 +13,7 @@ export const deletion: typeof english = {
   confirm: "मेरा अकाउंट हमेशा के लिए हटाएँ",
   deleted: "आपका अकाउंट हट गया",
   backup: "पहले बैकअप सेव करें",
+  enterCode: "पक्का करने के लिए कोड डालें",
   sendTo: "कोड कहाँ भेजें",
   errors: {},
 };

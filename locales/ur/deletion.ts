@@ -13,6 +13,7 @@ export const deletion: typeof english = {
   confirm: "میرا اکاؤنٹ ہمیشہ کے لیے ختم کریں",
   deleted: "آپ کا اکاؤنٹ ختم ہو گیا",
   backup: "پہلے بیک اپ محفوظ کریں",
+  enterCode: "تصدیق کے لیے کوڈ لکھیں",
   sendTo: "کوڈ کہاں بھیجیں",
   errors: {},
 };
