@@ -1,3 +1,0 @@
-use super::Demo;
-
-pub async fn seed(_demo: &Demo) {}
