@@ -13,6 +13,12 @@ interface ErrorBody {
   details?: unknown;
 }
 
+const CODES_BY_STATUS: Record<number, string> = {
+  404: "not_found",
+  413: "payload_too_large",
+  429: "rate_limited",
+};
+
 /** A failed request. `status` is 0 and `code` is "network" when no response arrived. */
 export class ApiError extends Error {
   readonly status: number;
@@ -45,7 +51,7 @@ export function parseErrorResponse(status: number, text: string): ApiError {
   } catch {
     // Not JSON: the status alone decides the code.
   }
-  const code = status === 413 ? "payload_too_large" : "internal";
+  const code = CODES_BY_STATUS[status] ?? "internal";
   return new ApiError(status, { code, message: `Status ${status}: ${text.slice(0, 200)}` });
 }
 

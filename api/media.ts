@@ -41,5 +41,9 @@ export function uploadImage(
 export function downloadFile(path: string, fileName: string): Promise<string> {
   return getServices()
     .files.download(`${getApiUrl()}${path}`, fileName, getAuthHeaders())
-    .catch((cause: unknown) => Promise.reject(createNetworkError(cause)));
+    .catch((cause: unknown) => {
+      // expo-file-system reports a refused download's status only in its error message.
+      const status = /response has status:? (\d{3})/.exec(String(cause))?.[1];
+      throw status ? parseErrorResponse(Number(status), "") : createNetworkError(cause);
+    });
 }

@@ -45,7 +45,7 @@ export const browserFiles: FileService = {
 
   async download(url, fileName, headers) {
     const response = await fetch(url, { headers });
-    if (!response.ok) throw new Error(`GET ${url} answered ${response.status}`);
+    if (!response.ok) throw new Error(`GET ${url} failed: response has status ${response.status}`);
     const uri = URL.createObjectURL(await response.blob());
     fileNames.set(uri, fileName);
     return uri;
