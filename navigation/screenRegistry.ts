@@ -9,4 +9,4 @@ export interface ScreenDefinition {
   path?: string;
 }
 
-export type ScreenRegistry<Routes> = { [Name in keyof Routes]?: ScreenDefinition };
+export type ScreenRegistry<Routes> = Record<keyof Routes, ScreenDefinition>;

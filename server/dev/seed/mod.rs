@@ -5,23 +5,19 @@ pub mod users;
 
 mod agreements;
 mod availability;
-mod backups;
 mod bookings;
 mod chat;
 mod checklists;
 mod client_bookings;
 mod community;
 mod crew;
-mod deletion;
 mod deliverables;
-mod exports;
 mod gear;
 mod hire_requests;
 mod jobs;
 mod khata;
 mod market;
 mod moderation;
-mod notifications;
 mod profiles;
 mod projects;
 mod quotations;
@@ -41,7 +37,6 @@ use futures_util::FutureExt;
 pub async fn seed_all_features(demo: &Demo) {
     let steps = [
         ("profiles", profiles::seed(demo).boxed_local()),
-        ("notifications", notifications::seed(demo).boxed_local()),
         ("khata", khata::seed(demo).boxed_local()),
         ("bookings", bookings::seed(demo).boxed_local()),
         ("jobs", jobs::seed(demo).boxed_local()),
@@ -64,9 +59,6 @@ pub async fn seed_all_features(demo: &Demo) {
         ("verification", verification::seed(demo).boxed_local()),
         ("staff", staff::seed(demo).boxed_local()),
         ("support", support::seed(demo).boxed_local()),
-        ("exports", exports::seed(demo).boxed_local()),
-        ("backups", backups::seed(demo).boxed_local()),
-        ("deletion", deletion::seed(demo).boxed_local()),
         ("sync", sync::seed(demo).boxed_local()),
     ];
     for (feature, step) in steps {
